@@ -1,0 +1,3 @@
+export const SCRIPT_STYLES = ["serto", "estrangela"] as const;
+
+export type ScriptStyle = (typeof SCRIPT_STYLES)[number];
