@@ -1,0 +1,44 @@
+import { LINEA_OCCULTANS } from "@/lib/syriac/characters";
+
+export type Vowel = "a" | "ā" | "e" | "i" | "u";
+
+/** One letter with the marks that affect its sound. */
+export interface MarkedLetter {
+  hasLineaOccultans: boolean;
+  letter: string;
+  vowel: Vowel | null;
+}
+
+/** Each western vowel has a sign above the letter and one below it. */
+const VOWEL_BY_MARK: Record<string, Vowel> = {
+  "\u0730": "a",
+  "\u0731": "a",
+  "\u0733": "ā",
+  "\u0734": "ā",
+  "\u0736": "e",
+  "\u0737": "e",
+  "\u073A": "i",
+  "\u073B": "i",
+  "\u073D": "u",
+  "\u073E": "u",
+};
+
+function isLetter(character: string): boolean {
+  return character === "ܐ" || (character >= "ܒ" && character <= "ܬ");
+}
+
+/** Splits `text` into letters, ignoring every mark but western vowels and the linea occultans. */
+export function splitMarkedLetters(text: string): MarkedLetter[] {
+  const letters: MarkedLetter[] = [];
+  let current: MarkedLetter | undefined;
+  for (const character of text) {
+    if (isLetter(character)) {
+      current = { letter: character, vowel: null, hasLineaOccultans: false };
+      letters.push(current);
+    } else if (current) {
+      current.vowel = VOWEL_BY_MARK[character] ?? current.vowel;
+      current.hasLineaOccultans ||= character === LINEA_OCCULTANS;
+    }
+  }
+  return letters;
+}
