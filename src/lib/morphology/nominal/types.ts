@@ -1,6 +1,7 @@
 import type { LocalizedText } from "@/lib/locale";
 import type { FrequencyBand } from "@/lib/morphology/frequency";
 import type { Gender, Parse, PersonKey } from "@/lib/morphology/parse";
+import type { SuffixSet } from "./paradigms";
 
 /** The texts of each person's cell, textbook form first. */
 export type PersonTable = Partial<Record<PersonKey, string[]>>;
@@ -31,6 +32,8 @@ export interface PrincipalParts {
   closedStem?: string;
   /** Construct singular; `null` where the language does not use it. */
   construct?: string | null;
+  /** Cells that replace the derived ones. */
+  irregularCells?: StatedCell[];
   /** Emphatic plurals, the usual one first; empty for a word with no plural. */
   plurals?: string[];
   /** Irregular suffixed forms of the singular, which replace the derived ones. */
@@ -60,19 +63,21 @@ export interface PronounEntry extends EntryBase {
 export interface NumeralEntry extends EntryBase {
   /** The form used with feminine nouns. Omitted when one form serves both genders. */
   feminine?: string;
+  feminineSpellings?: string[];
   partOfSpeech: "numeral";
   suffixedForms?: PersonTable;
   value: number;
 }
 
-/** An uninflected word, which takes pronominal suffixes if it has a `suffixStem`. */
+/** An uninflected word, which takes pronominal suffixes if it has `suffixStems`. */
 export interface ParticleEntry extends EntryBase {
   closedStem?: string;
   partOfSpeech: "preposition" | "conjunction" | "adverb" | "particle";
   suffixedForms?: PersonTable;
   /** Whether it takes the suffixes of a singular noun (the default) or of a plural noun. */
-  suffixSet?: "plural";
-  suffixStem?: string;
+  suffixSet?: SuffixSet;
+  /** The stem before a suffix, in each of its spellings. */
+  suffixStems?: string[];
 }
 
 export interface NameEntry extends EntryBase {

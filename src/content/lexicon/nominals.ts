@@ -1,0 +1,39 @@
+import type { NominalEntry } from "@/lib/morphology/nominal/types";
+import { ADJECTIVES } from "./adjectives";
+import { ADVERBS } from "./adverbs";
+import { ABSTRACT_NOUNS } from "./nouns/abstract";
+import { BODY_NOUNS } from "./nouns/body";
+import { HOUSEHOLD_NOUNS } from "./nouns/household";
+import { MEASURES_NOUNS } from "./nouns/measures";
+import { NATURE_NOUNS } from "./nouns/nature";
+import { PEOPLE_NOUNS } from "./nouns/people";
+import { RELIGION_NOUNS } from "./nouns/religion";
+import { SOCIETY_NOUNS } from "./nouns/society";
+import { SPEECH_NOUNS } from "./nouns/speech";
+import { TIME_NOUNS } from "./nouns/time";
+import { NUMERALS } from "./numerals";
+import { PARTICLES } from "./particles";
+import { PREPOSITIONS } from "./prepositions";
+import { PRONOUNS } from "./pronouns";
+
+/** Lists every lexicon entry that is not a verb. */
+export function listNominalEntries(): NominalEntry[] {
+  return [
+    ...PRONOUNS,
+    ...PREPOSITIONS,
+    ...PARTICLES,
+    ...NUMERALS,
+    ...PEOPLE_NOUNS,
+    ...RELIGION_NOUNS,
+    ...SOCIETY_NOUNS,
+    ...SPEECH_NOUNS,
+    ...HOUSEHOLD_NOUNS,
+    ...BODY_NOUNS,
+    ...NATURE_NOUNS,
+    ...TIME_NOUNS,
+    ...ABSTRACT_NOUNS,
+    ...ADJECTIVES,
+    ...ADVERBS,
+    ...MEASURES_NOUNS,
+  ];
+}

@@ -1,0 +1,67 @@
+import type { NounEntry } from "@/lib/morphology/nominal/types";
+
+export const BODY_NOUNS: NounEntry[] = [
+  {
+    lemma: "ܢܰܦܫܳܐ",
+    gloss: { en: "soul, self", ar: "نفس" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 4,
+    absolute: "ܢܦܶܫ",
+    plurals: ["ܢܰܦܫ̈ܳܬܳܐ"],
+  },
+  {
+    lemma: "ܐܺܝܕܳܐ",
+    gloss: { en: "hand", ar: "يد" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 4,
+    absolute: "ܝܰܕ",
+    construct: "ܝܰܕ",
+    plurals: ["ܐܺܝܕܰܝ̈ܳܐ", "ܐܺܝܕܰܗ̈ܳܬܳܐ"],
+    irregularCells: [
+      { parse: { number: "plural", state: "absolute" }, texts: ["ܐܺܝܕܺܝ̈ܢ"] },
+    ],
+  },
+  {
+    lemma: "ܦܰܓܪܳܐ",
+    gloss: { en: "body", ar: "جسد" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 3,
+    absolute: "ܦܓܰܪ",
+  },
+  {
+    lemma: "ܪܺܝܫܳܐ",
+    gloss: { en: "head", ar: "رأس" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 3,
+    spellings: ["ܪܺܫܳܐ"],
+  },
+  {
+    lemma: "ܥܰܝܢܳܐ",
+    gloss: { en: "eye, spring", ar: "عين" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 3,
+    absolute: "ܥܶܝܢ",
+    plurals: ["ܥܰܝܢ̈ܶܐ", "ܥܰܝܢ̈ܳܬܳܐ"],
+  },
+  {
+    lemma: "ܪܶܓܠܳܐ",
+    gloss: { en: "foot", ar: "رِجل" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 3,
+    absolute: "ܪܓܶܠ",
+  },
+  {
+    lemma: "ܠܶܒܳܐ",
+    gloss: { en: "heart", ar: "قلب" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 3,
+    plurals: ["ܠܶܒܰܘ̈ܳܬܳܐ", "ܠܶܒ̈ܶܐ"],
+  },
+];

@@ -1,0 +1,87 @@
+import type { NounEntry } from "@/lib/morphology/nominal/types";
+
+export const NATURE_NOUNS: NounEntry[] = [
+  {
+    lemma: "ܫܡܰܝܳܐ",
+    gloss: { en: "heaven, sky", ar: "سماء" },
+    partOfSpeech: "noun",
+    gender: "common",
+    frequency: 4,
+    absolute: null,
+    plurals: ["ܫܡܰܝ̈ܳܐ"],
+    irregularCells: [
+      { parse: { number: "plural", state: "absolute" }, texts: ["ܫܡܺܝ̈ܢ"] },
+    ],
+  },
+  {
+    lemma: "ܥܳܠܡܳܐ",
+    gloss: { en: "world, age", ar: "عالم، دهر" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 4,
+    absolute: "ܥܳܠܰܡ",
+  },
+  {
+    lemma: "ܐܰܪܥܳܐ",
+    gloss: { en: "earth, land", ar: "أرض" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 3,
+    absolute: "ܐܰܪܰܥ",
+    plurals: ["ܐܰܪ̈ܥܳܬܳܐ", "ܐܰܪ̈ܥܰܘܳܬܳܐ"],
+  },
+  {
+    lemma: "ܝܰܡܳܐ",
+    gloss: { en: "sea", ar: "بحر" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 3,
+    plurals: ["ܝܰܡܡ̈ܶܐ"],
+  },
+  {
+    lemma: "ܐܽܘܪܚܳܐ",
+    gloss: { en: "road, way", ar: "طريق" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 3,
+    plurals: ["ܐܽܘܪ̈ܚܳܬܳܐ"],
+  },
+  {
+    lemma: "ܡܰܝ̈ܳܐ",
+    gloss: { en: "water", ar: "ماء" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 2,
+    irregularCells: [
+      { parse: { number: "plural", state: "absolute" }, texts: ["ܡܺܝ̈ܢ"] },
+    ],
+  },
+  {
+    lemma: "ܛܽܘܪܳܐ",
+    gloss: { en: "mountain", ar: "جبل" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 2,
+  },
+  {
+    lemma: "ܢܽܘܪܳܐ",
+    gloss: { en: "fire", ar: "نار" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 2,
+  },
+  {
+    lemma: "ܢܽܘܗܪܳܐ",
+    gloss: { en: "light", ar: "نور" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    frequency: 2,
+  },
+  {
+    lemma: "ܟܺܐܦܳܐ",
+    gloss: { en: "stone", ar: "حجر" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    frequency: 2,
+  },
+];

@@ -1,0 +1,63 @@
+import {
+  type Gender,
+  type GrammaticalNumber,
+  type Parse,
+  PERSON_KEYS,
+  type State,
+} from "@/lib/morphology/parse";
+import { inflectNominal } from "./inflect-nominal";
+import type { NominalEntry } from "./types";
+
+const GENDERS: Gender[] = ["masculine", "feminine"];
+const NUMBERS: GrammaticalNumber[] = ["singular", "plural"];
+const STATES: State[] = ["emphatic", "absolute", "construct"];
+
+function listSuffixParses(): Parse[] {
+  return PERSON_KEYS.map((suffix) => ({ suffix }));
+}
+
+function listNounParses(): Parse[] {
+  return NUMBERS.flatMap((number) => [
+    ...STATES.map((state) => ({ number, state })),
+    ...PERSON_KEYS.map((suffix) => ({ number, suffix })),
+  ]);
+}
+
+function listAdjectiveParses(): Parse[] {
+  const encliticParses = NUMBERS.flatMap((number) =>
+    PERSON_KEYS.map(
+      (enclitic): Parse => ({ number, state: "absolute", enclitic })
+    )
+  );
+  return GENDERS.flatMap((gender) =>
+    [...listNounParses(), ...encliticParses].map((parse) => ({
+      gender,
+      ...parse,
+    }))
+  );
+}
+
+function listCandidateParses(entry: NominalEntry): Parse[] {
+  switch (entry.partOfSpeech) {
+    case "noun":
+      return listNounParses();
+    case "adjective":
+      return listAdjectiveParses();
+    case "pronoun":
+      return entry.cells?.map((cell) => cell.parse) ?? [{}];
+    case "numeral":
+      return [
+        ...(entry.feminine ? GENDERS.map((gender) => ({ gender })) : [{}]),
+        ...listSuffixParses(),
+      ];
+    default:
+      return [{}, ...listSuffixParses()];
+  }
+}
+
+/** Lists every parse for which `inflectNominal` returns a form of `entry`. */
+export function listNominalParses(entry: NominalEntry): Parse[] {
+  return listCandidateParses(entry).filter(
+    (parse) => inflectNominal(entry, parse).length > 0
+  );
+}
