@@ -1,0 +1,93 @@
+import {
+  AGREEMENT_NOUNS,
+  type AgreementNoun,
+  explainAgreement,
+  getAgreementForm,
+  getAgreementKey,
+} from "@/content/paradigms/agreement";
+import {
+  listDemonstrativePhraseRows,
+  listDeterminerRows,
+  listQuestionAdverbRows,
+  listWhoAndWhatRows,
+  RELATIVE_ROWS,
+} from "@/content/paradigms/demonstratives";
+import type {
+  QuestionContent,
+  QuestionDefinition,
+} from "@/lib/course/definitions";
+import { buildOptions } from "@/lib/course/paradigm";
+import { listPhraseQuestions, listWordQuestions } from "./translations";
+
+function buildAgreementQuestion(noun: AgreementNoun): QuestionContent {
+  const options = buildOptions(
+    listDeterminerRows(["far"]),
+    `far-${getAgreementKey(noun)}`,
+    "form"
+  );
+  return {
+    ...options,
+    cardId: "far",
+    subject: getAgreementForm(noun),
+    instruction: {
+      en: "Which demonstrative agrees with this noun?",
+      ar: "أيّ اسم إشارة يوافق هذا الاسم؟",
+    },
+    explanation: explainAgreement(noun, options.answer.text),
+  };
+}
+
+function buildRelativeQuestion(): QuestionContent {
+  return {
+    cardId: "relative",
+    instruction: {
+      en: "Which letter, joined to a word, means “who” or “which”?",
+      ar: "أيّ حرف يتصل بأول الكلمة فيعني «الذي»؟",
+    },
+    answer: { text: "ܕ" },
+    distractors: [
+      { text: "ܘ", note: { en: "Waw means “and”.", ar: "الواو للعطف." } },
+      {
+        text: "ܒ",
+        note: { en: "Beth means “in” or “by”.", ar: "الباء بمعنى «في»." },
+      },
+      {
+        text: "ܠ",
+        note: { en: "Lamadh means “to” or “for”.", ar: "اللام بمعنى «إلى»." },
+      },
+    ],
+    explanation: {
+      en: "Dalath is the relative for every gender and number.",
+      ar: "الدال هي الاسم الموصول للمذكر والمؤنث، وللمفرد والجمع.",
+    },
+  };
+}
+
+export function listDemonstrativeQuestions(): QuestionDefinition[] {
+  return [
+    ...listWordQuestions(
+      "near",
+      listDeterminerRows(["near", "far"]),
+      "demonstrative"
+    ),
+    ...listPhraseQuestions(
+      "with-nouns",
+      listDemonstrativePhraseRows("masculine")
+    ),
+    ...listPhraseQuestions(
+      "with-nouns",
+      listDemonstrativePhraseRows("feminine")
+    ),
+    ...AGREEMENT_NOUNS.map((noun) => ({
+      key: `agreement/${noun.key}`,
+      build: () => buildAgreementQuestion(noun),
+    })),
+    ...listWordQuestions("who-what", [
+      ...listWhoAndWhatRows(),
+      ...listDeterminerRows(["which"]),
+    ]),
+    ...listWordQuestions("question-words", listQuestionAdverbRows()),
+    ...listPhraseQuestions("relative", RELATIVE_ROWS),
+    { key: "rule/relative", build: buildRelativeQuestion },
+  ];
+}
