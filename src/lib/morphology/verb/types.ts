@@ -1,5 +1,5 @@
 import type { LocalizedText } from "@/lib/locale";
-import type { Parse, VerbStem } from "@/lib/morphology/parse";
+import type { PersonKey, Tense, VerbStem } from "@/lib/morphology/parse";
 
 export type VerbClass =
   | "strong"
@@ -18,53 +18,69 @@ export type VerbClass =
 export type ThemeVowel = "a" | "e" | "u";
 
 /**
- * The forms of one stem from which all others follow: the masculine singular of
- * each tense. Before a vowel, a form drops the short vowel of its last syllable;
- * the optional bases are given only where that rule does not hold.
+ * Before a vowel, a form of two or more syllables drops the short vowel of its
+ * last syllable. A base is spelled out only where that rule does not hold.
  */
-export interface PrincipalParts {
-  /** Also the only participle of an Eth- stem. */
-  activeParticiple: string;
-  activeParticipleBeforeVowel?: string;
-  imperative: string;
-  /** The base of the masculine plural imperative with an object suffix. */
-  imperativeBeforeSuffix?: string;
-  imperativeVariant?: string;
-  imperfect: string;
-  imperfectBeforeVowel?: string;
-  /** Without the proclitic lamadh. */
-  infinitive: string;
-  passiveParticiple?: string;
-  perfect: string;
-  /** The base of the 3ms and 3mp with an object suffix. */
-  perfectBeforeSuffix?: string;
-  /** The base of the 3fs and 1cs. */
-  perfectBeforeVowel?: string;
+export interface PrincipalPartWithBases {
+  /** Before an object suffix that starts with a vowel. Defaults to `beforeVowel`. */
+  beforeSuffix?: string;
+  beforeVowel?: string;
+  full: string;
 }
 
-/** One cell that does not follow from the principal parts. */
-export interface IrregularVerbForm {
-  /** The textbook form first. Empty for a cell that the verb lacks. */
+/** The masculine singular of one tense, or the infinitive without lamadh. */
+export type PrincipalPart = string | PrincipalPartWithBases;
+
+/**
+ * The forms of one stem from which all others follow. An array holds the
+ * textbook form and then its variants. The one participle of an Eth- stem is
+ * its `activeParticiple`.
+ */
+export type PrincipalParts = Partial<
+  Record<Tense, PrincipalPart | PrincipalPart[]>
+>;
+
+export type StemTable = Partial<Record<VerbStem, PrincipalParts>>;
+
+/** The principal parts of a model verb. */
+export interface Paradigm {
+  /** Has no mim or taw, which could not be told from the prefixes. */
+  modelRoot: string;
+  stems: StemTable;
+  /** Restricts the paradigm to verbs with this theme vowel. */
+  themeVowel?: ThemeVowel;
+}
+
+/** One finite form, without object suffix, that the endings do not produce. */
+interface IrregularVerbForm {
+  /** The textbook form first. */
   forms: string[];
-  parse: Parse;
+  person: PersonKey;
+  stem: VerbStem;
+  tense: Tense;
 }
 
 export interface VerbEntry {
-  /** The meaning in every stem that `stemGlosses` does not cover. */
+  /** The meaning of the first of `stems`. */
   gloss: LocalizedText;
   homographIndex?: number;
   irregularForms?: IrregularVerbForm[];
   /** Principal parts that replace those of the verb's class. */
-  irregularParts?: Partial<Record<VerbStem, Partial<PrincipalParts>>>;
-  /** The dictionary headword. It is the Peal perfect where `stems` has the Peal. */
+  irregularParts?: StemTable;
+  /**
+   * The headword in the lexica: the Peal perfect where the verb has one, and
+   * otherwise the perfect of another stem or the unvocalised root.
+   */
   lemma: string;
   partOfSpeech: "verb";
+  /** The four letters of a Shaphel or Palpel that is filed under `root`. */
+  quadriliteralRoot?: string;
   /** Three or four radicals: hollow ܩܘܡ, geminate ܥܠܠ, third-weak ܓܠܝ. */
   root: string;
-  /** An Eth- stem that is not listed is the passive of its active stem. */
+  /** The meanings that differ from `gloss`. */
   stemGlosses?: Partial<Record<VerbStem, LocalizedText>>;
   /** The stems in use, the most frequent first. */
-  stems: VerbStem[];
+  stems: [VerbStem, ...VerbStem[]];
   /** Defaults to "a" for a perfect in e or a final guttural or rish, else to "u". */
   themeVowel?: ThemeVowel;
   /** Set only where the radicals suggest another class, as in the strong ܪܘܙ. */
