@@ -23,6 +23,7 @@ export const CORE_VERBS: VerbEntry[] = [
         forms: ["ܬܶܗܘܶܐ", "ܬܗܶܐ"],
       },
     ],
+    frequency: 5,
   },
   {
     lemma: "ܐܶܡܰܪ",
@@ -31,6 +32,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "say", ar: "قال" },
     stemGlosses: { ethpeel: { en: "be said", ar: "قيل" } },
+    frequency: 5,
   },
   {
     lemma: "ܐܶܬܳܐ",
@@ -40,6 +42,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "come", ar: "أتى" },
     stemGlosses: { aphel: { en: "bring", ar: "أحضر" } },
     irregularParts: {
+      peal: { imperative: "ܬܳܐ", infinitive: "ܡܶܐܬܳܐ" },
       aphel: {
         perfect: "ܐܰܝܬܺܝ",
         imperfect: "ܢܰܝܬܶܐ",
@@ -48,7 +51,6 @@ export const CORE_VERBS: VerbEntry[] = [
         activeParticiple: "ܡܰܝܬܶܐ",
         passiveParticiple: "ܡܰܝܬܰܝ",
       },
-      peal: { imperative: "ܬܳܐ" },
     },
     irregularForms: [
       {
@@ -58,6 +60,7 @@ export const CORE_VERBS: VerbEntry[] = [
         forms: ["ܬܳܝܶܝ̈ܢ", "ܬܳܐܝܶܝܢ"],
       },
     ],
+    frequency: 4,
   },
   {
     lemma: "ܚܙܳܐ",
@@ -66,6 +69,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "see", ar: "رأى" },
     stemGlosses: { ethpeel: { en: "be seen, appear", ar: "ظهر، تراءى" } },
+    frequency: 4,
   },
   {
     lemma: "ܥܒܰܕ",
@@ -81,6 +85,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be done, be made", ar: "صُنع" },
       aphel: { en: "put to work", ar: "شغّل" },
     },
+    frequency: 4,
   },
   {
     lemma: "ܝܺܕܰܥ",
@@ -98,6 +103,7 @@ export const CORE_VERBS: VerbEntry[] = [
     irregularParts: {
       peal: { imperfect: "ܢܶܕܰܥ", imperative: "ܕܰܥ", infinitive: "ܡܶܕܰܥ" },
     },
+    frequency: 4,
   },
   {
     lemma: "ܩܳܡ",
@@ -111,6 +117,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be established", ar: "تثبّت" },
       ettaphal: { en: "be set up", ar: "أُقيم" },
     },
+    frequency: 4,
   },
   {
     lemma: "ܝܰܗ̱ܒ",
@@ -122,6 +129,7 @@ export const CORE_VERBS: VerbEntry[] = [
     irregularParts: {
       peal: { imperfect: "ܢܶܬܶܠ", imperative: "ܗܰܒ", infinitive: "ܡܶܬܰܠ" },
     },
+    frequency: 4,
   },
   {
     lemma: "ܫܡܰܥ",
@@ -133,6 +141,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be heard, obey", ar: "سُمع، أطاع" },
       aphel: { en: "make heard", ar: "أسمع" },
     },
+    frequency: 4,
   },
   {
     lemma: "ܫܟܚ",
@@ -151,6 +160,7 @@ export const CORE_VERBS: VerbEntry[] = [
         passiveParticiple: "ܫܟܺܝܚ",
       },
     },
+    frequency: 4,
   },
   {
     lemma: "ܐܶܙܰܠ",
@@ -167,6 +177,7 @@ export const CORE_VERBS: VerbEntry[] = [
         activeParticiple: { full: "ܐܳܙܶܠ", beforeVowel: "ܐܳܙܠ̱" },
       },
     },
+    frequency: 4,
   },
   {
     lemma: "ܢܦܰܩ",
@@ -178,6 +189,8 @@ export const CORE_VERBS: VerbEntry[] = [
       aphel: { en: "bring out", ar: "أخرج" },
       ethpaal: { en: "be trained", ar: "تدرّب" },
     },
+    irregularParts: { peal: { passiveParticiple: "ܢܰܦܺܝܩ" } },
+    frequency: 4,
   },
   {
     lemma: "ܡܠ",
@@ -186,6 +199,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["pael", "ethpaal"],
     gloss: { en: "speak", ar: "تكلّم" },
     stemGlosses: { ethpaal: { en: "be spoken", ar: "نُطق به" } },
+    frequency: 4,
   },
   {
     lemma: "ܩܪܳܐ",
@@ -194,6 +208,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "call, read", ar: "دعا، قرأ" },
     stemGlosses: { ethpeel: { en: "be called, be read", ar: "دُعي، قُرئ" } },
+    frequency: 4,
   },
   {
     lemma: "ܗܰܝܡܶܢ",
@@ -202,6 +217,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["quadriliteral", "ethQuadriliteral"],
     gloss: { en: "believe", ar: "آمن" },
     stemGlosses: { ethQuadriliteral: { en: "be entrusted", ar: "اؤتُمن" } },
+    frequency: 4,
   },
   {
     lemma: "ܒܥܳܐ",
@@ -210,6 +226,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "seek, request", ar: "طلب" },
     stemGlosses: { ethpeel: { en: "be required", ar: "طُلب، لزم" } },
+    frequency: 4,
   },
   {
     lemma: "ܥܰܠ",
@@ -218,6 +235,16 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "enter", ar: "دخل" },
     stemGlosses: { aphel: { en: "bring in", ar: "أدخل" } },
+    irregularParts: {
+      peal: {
+        activeParticiple: [
+          { full: "ܥܳܐܶܠ", beforeVowel: "ܥܳܐܠ" },
+          { full: "ܥܳܐܶܠ", beforeVowel: "ܥܳܠ" },
+        ],
+        passiveParticiple: "ܥܰܠܺܝܠ",
+      },
+    },
+    frequency: 3,
   },
   {
     lemma: "ܨܒܳܐ",
@@ -226,6 +253,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "want", ar: "أراد" },
     stemGlosses: { ethpeel: { en: "be pleased", ar: "ارتضى" } },
+    frequency: 3,
   },
   {
     lemma: "ܫܪܳܐ",
@@ -239,6 +267,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be ended", ar: "انقضى" },
       aphel: { en: "make dwell", ar: "أحلّ، أسكن" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܩܪܶܒ",
@@ -252,6 +281,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "approach, be offered", ar: "اقترب، قُرِّب" },
       aphel: { en: "fight", ar: "حارب" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܫܐܶܠ",
@@ -265,6 +295,15 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be questioned", ar: "استُجوب" },
       aphel: { en: "lend", ar: "أعار" },
     },
+    irregularParts: {
+      peal: {
+        perfect: [
+          { full: "ܫܐܶܠ", beforeVowel: "ܫܶܐܠ", beforeSuffix: "ܫܰܐܠ" },
+          { full: "ܫܶܐܠ", beforeSuffix: "ܫܰܐܠ" },
+        ],
+      },
+    },
+    frequency: 3,
   },
   {
     lemma: "ܫܰܕܰܪ",
@@ -273,6 +312,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["pael", "ethpaal"],
     gloss: { en: "send", ar: "أرسل" },
     stemGlosses: { ethpaal: { en: "be sent", ar: "أُرسل" } },
+    frequency: 3,
   },
   {
     lemma: "ܟܬܰܒ",
@@ -284,6 +324,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be written", ar: "كُتب" },
       aphel: { en: "record", ar: "دوّن" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܢܣܰܒ",
@@ -293,6 +334,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "take", ar: "أخذ" },
     stemGlosses: { ethpeel: { en: "be taken", ar: "أُخذ" } },
+    frequency: 3,
   },
   {
     lemma: "ܫܒܰܩ",
@@ -301,6 +343,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "leave, forgive", ar: "ترك، غفر" },
     stemGlosses: { ethpeel: { en: "be left, be forgiven", ar: "تُرك، غُفر" } },
+    frequency: 3,
   },
   {
     lemma: "ܣܳܡ",
@@ -310,18 +353,22 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "put", ar: "وضع" },
     stemGlosses: { ethpeel: { en: "be put", ar: "وُضع" } },
     irregularParts: { peal: { imperfect: "ܢܣܺܝܡ", imperative: "ܣܺܝܡ" } },
+    frequency: 3,
   },
   {
     lemma: "ܩܒܰܠ",
     partOfSpeech: "verb",
     root: "ܩܒܠ",
-    stems: ["pael", "ethpaal", "peal", "aphel"],
+    quadriliteralRoot: "ܣܩܒܠ",
+    stems: ["pael", "ethpaal", "peal", "aphel", "ethQuadriliteral"],
     gloss: { en: "receive", ar: "قبِل" },
     stemGlosses: {
       ethpaal: { en: "be received", ar: "قُبل" },
       peal: { en: "complain, accuse", ar: "اشتكى" },
       aphel: { en: "face", ar: "واجه" },
+      ethQuadriliteral: { en: "be present, befall", ar: "حضر، صادف" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܫܠܶܡ",
@@ -335,6 +382,7 @@ export const CORE_VERBS: VerbEntry[] = [
       pael: { en: "complete", ar: "أتمّ" },
       ethpaal: { en: "be completed", ar: "أُتمّ" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܚܝܳܐ",
@@ -361,6 +409,7 @@ export const CORE_VERBS: VerbEntry[] = [
         passiveParticiple: "ܡܰܚܰܝ",
       },
     },
+    frequency: 3,
   },
   {
     lemma: "ܐܶܟܰܠ",
@@ -372,6 +421,7 @@ export const CORE_VERBS: VerbEntry[] = [
       aphel: { en: "feed", ar: "أطعم" },
       ethpeel: { en: "be eaten", ar: "أُكل" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܥܢܳܐ",
@@ -382,6 +432,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stemGlosses: {
       ethpeel: { en: "be occupied, converse", ar: "انشغل، عاشر" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܡܺܝܬ",
@@ -390,6 +441,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "die", ar: "مات" },
     stemGlosses: { aphel: { en: "put to death", ar: "أمات" } },
+    frequency: 3,
   },
   {
     lemma: "ܐܶܚܰܕ",
@@ -410,6 +462,7 @@ export const CORE_VERBS: VerbEntry[] = [
         activeParticiple: { full: "ܡܶܬܬܚܶܕ", beforeVowel: "ܡܶܬܬܰܚܕ" },
       },
     },
+    frequency: 3,
   },
   {
     lemma: "ܡܠܳܐ",
@@ -432,6 +485,7 @@ export const CORE_VERBS: VerbEntry[] = [
       quadriliteral: { en: "complete", ar: "أكمل" },
       ethQuadriliteral: { en: "be completed", ar: "اكتمل" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܫܩܰܠ",
@@ -443,6 +497,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be taken away", ar: "رُفع" },
       aphel: { en: "set out", ar: "ارتحل" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܢܦܰܠ",
@@ -452,6 +507,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "fall", ar: "سقط" },
     stemGlosses: { aphel: { en: "make fall", ar: "أسقط" } },
+    frequency: 3,
   },
   {
     lemma: "ܝܺܬܶܒ",
@@ -468,6 +524,7 @@ export const CORE_VERBS: VerbEntry[] = [
         passiveParticiple: "ܝܰܬܺܝܒ",
       },
     },
+    frequency: 3,
   },
   {
     lemma: "ܝܺܠܶܦ",
@@ -480,6 +537,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be taught", ar: "عُلِّم" },
     },
     irregularParts: {
+      peal: { passiveParticiple: "ܝܰܠܺܝܦ" },
       pael: {
         perfect: "ܐܰܠܶܦ",
         imperfect: "ܢܰܠܶܦ",
@@ -489,6 +547,7 @@ export const CORE_VERBS: VerbEntry[] = [
         passiveParticiple: "ܡܰܠܰܦ",
       },
     },
+    frequency: 3,
   },
   {
     lemma: "ܪܡܳܐ",
@@ -500,6 +559,7 @@ export const CORE_VERBS: VerbEntry[] = [
       peal: { en: "lie, be laid", ar: "انطرح" },
       ethpeel: { en: "be thrown", ar: "رُمي" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܣܠܶܩ",
@@ -522,6 +582,7 @@ export const CORE_VERBS: VerbEntry[] = [
         passiveParticiple: "ܡܰܣܰܩ",
       },
     },
+    frequency: 3,
   },
   {
     lemma: "ܦܩܰܕ",
@@ -533,6 +594,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be commanded", ar: "أُمر" },
       ethpaal: { en: "be commanded", ar: "أُمر" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܢܛܰܪ",
@@ -544,6 +606,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be kept", ar: "حُفظ" },
       pael: { en: "preserve", ar: "صان" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܩܛܰܠ",
@@ -556,6 +619,7 @@ export const CORE_VERBS: VerbEntry[] = [
       pael: { en: "massacre", ar: "قتّل" },
       ethpaal: { en: "be massacred", ar: "قُتِّل" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܪܚܶܡ",
@@ -568,6 +632,7 @@ export const CORE_VERBS: VerbEntry[] = [
       pael: { en: "show compassion", ar: "رحم" },
       ethpeel: { en: "be loved", ar: "أُحِبّ" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܝܺܠܶܕ",
@@ -579,6 +644,7 @@ export const CORE_VERBS: VerbEntry[] = [
       aphel: { en: "beget", ar: "أنجب" },
       ethpeel: { en: "be born", ar: "وُلد" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܣܗܶܕ",
@@ -590,6 +656,7 @@ export const CORE_VERBS: VerbEntry[] = [
       peal: { en: "witness", ar: "شهد، عاين" },
       pael: { en: "call to witness", ar: "أشهد" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܕܳܢ",
@@ -598,6 +665,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel"],
     gloss: { en: "judge", ar: "دان، حكم" },
     stemGlosses: { ethpeel: { en: "be judged", ar: "حوكم" } },
+    frequency: 3,
   },
   {
     lemma: "ܕܚܶܠ",
@@ -606,6 +674,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "pael"],
     gloss: { en: "fear", ar: "خاف" },
     stemGlosses: { pael: { en: "frighten", ar: "خوّف" } },
+    frequency: 3,
   },
   {
     lemma: "ܣܒܰܪ",
@@ -630,6 +699,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpeel: { en: "be thought", ar: "ظُنّ" },
       ethQuadriliteral: { en: "be fed", ar: "اقتات" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܗܰܠܶܟ",
@@ -637,6 +707,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܗܠܟ",
     stems: ["pael"],
     gloss: { en: "walk", ar: "مشى" },
+    frequency: 3,
   },
   {
     lemma: "ܥܒܰܪ",
@@ -645,6 +716,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "cross, pass", ar: "عبر" },
     stemGlosses: { aphel: { en: "take across, remove", ar: "أجاز، أزال" } },
+    frequency: 3,
   },
   {
     lemma: "ܢܚܶܬ",
@@ -654,6 +726,8 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "go down", ar: "نزل" },
     stemGlosses: { aphel: { en: "bring down", ar: "أنزل" } },
+    irregularParts: { peal: { passiveParticiple: "ܢܰܚܺܝܬ" } },
+    frequency: 3,
   },
   {
     lemma: "ܟܢܰܫ",
@@ -665,6 +739,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "assemble", ar: "اجتمع" },
       pael: { en: "bring together", ar: "جمّع" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܚܰܒ",
@@ -676,6 +751,7 @@ export const CORE_VERBS: VerbEntry[] = [
       peal: { en: "burn", ar: "اتّقد" },
       pael: { en: "cherish", ar: "احتضن" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܕܒܰܪ",
@@ -688,6 +764,7 @@ export const CORE_VERBS: VerbEntry[] = [
       pael: { en: "guide, govern", ar: "دبّر" },
       ethpaal: { en: "behave", ar: "سلك" },
     },
+    frequency: 3,
   },
   {
     lemma: "ܨܠܳܐ",
@@ -699,5 +776,6 @@ export const CORE_VERBS: VerbEntry[] = [
       peal: { en: "incline", ar: "أمال" },
       ethpeel: { en: "lean", ar: "مال" },
     },
+    frequency: 3,
   },
 ];

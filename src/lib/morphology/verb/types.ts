@@ -1,4 +1,5 @@
 import type { LocalizedText } from "@/lib/locale";
+import type { FrequencyBand } from "@/lib/morphology/frequency";
 import type { PersonKey, Tense, VerbStem } from "@/lib/morphology/parse";
 
 export type VerbClass =
@@ -61,6 +62,7 @@ interface IrregularVerbForm {
 }
 
 export interface VerbEntry {
+  frequency?: FrequencyBand;
   /** The meaning of the first of `stems`. */
   gloss: LocalizedText;
   homographIndex?: number;

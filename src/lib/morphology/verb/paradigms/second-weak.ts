@@ -1,12 +1,32 @@
 import type { Paradigm } from "@/lib/morphology/verb/types";
 
+/** The vowel of the silent alaph is written on it or on the letter before it. */
 export const SECOND_ALAPH: Paradigm = {
-  modelRoot: "ܫܐܠ",
+  modelRoot: "ܟܐܒ",
   stems: {
     peal: {
-      imperfect: { full: "ܢܶܫܐܰܠ", beforeVowel: "ܢܶܫܶܐܠ" },
-      imperative: "ܫܐܰܠ",
-      infinitive: { full: "ܡܶܫܐܰܠ", beforeVowel: "ܡܶܫܶܐܠ" },
+      imperfect: [
+        { full: "ܢܶܟܐܰܒ", beforeVowel: "ܢܶܟܶܐܒ" },
+        { full: "ܢܶܟܰܐܒ", beforeVowel: "ܢܶܟܶܐܒ" },
+      ],
+      imperative: ["ܟܐܰܒ", "ܟܰܐܒ"],
+      infinitive: [
+        { full: "ܡܶܟܐܰܒ", beforeVowel: "ܡܶܟܶܐܒ" },
+        { full: "ܡܶܟܰܐܒ", beforeVowel: "ܡܶܟܶܐܒ" },
+      ],
+    },
+    ethpeel: {
+      perfect: { full: "ܐܶܬܟܶܐܒ", beforeVowel: "ܐܶܬܟܰܐܒ" },
+      imperfect: { full: "ܢܶܬܟܶܐܒ", beforeVowel: "ܢܶܬܟܰܐܒ" },
+      activeParticiple: { full: "ܡܶܬܟܶܐܒ", beforeVowel: "ܡܶܬܟܰܐܒ" },
+    },
+    aphel: {
+      perfect: "ܐܰܟܶܐܒ",
+      imperfect: "ܢܰܟܶܐܒ",
+      imperative: "ܐܰܟܶܐܒ",
+      infinitive: "ܡܰܟܳܐܒܽܘ",
+      activeParticiple: "ܡܰܟܶܐܒ",
+      passiveParticiple: { full: "ܡܰܟܰܐܒ", beforeVowel: "ܡܰܟܶܐܒ" },
     },
   },
 };
