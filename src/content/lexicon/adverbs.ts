@@ -305,7 +305,7 @@ export const ADVERBS: ParticleEntry[] = [
   },
   { lemma: "ܣܳܟ", gloss: { en: "at all", ar: "البتّة" }, partOfSpeech: "adverb" },
   {
-    lemma: "ܠܓܡܳܪ",
+    lemma: "ܠܰܓܡܳܪ",
     gloss: { en: "altogether", ar: "تمامًا" },
     partOfSpeech: "adverb",
   },
@@ -330,7 +330,7 @@ export const ADVERBS: ParticleEntry[] = [
     partOfSpeech: "adverb",
   },
   {
-    lemma: "ܚܰܕܝܳܐܺܝܬ",
+    lemma: "ܚܳܕܝܳܐܺܝܬ",
     gloss: { en: "gladly", ar: "بفرح" },
     partOfSpeech: "adverb",
   },

@@ -1,7 +1,11 @@
 import type { NominalEntry } from "@/lib/morphology/nominal/types";
 import { ADJECTIVES } from "./adjectives";
 import { ADVERBS } from "./adverbs";
+import { MONTHS_NAMES } from "./names/months";
+import { PEOPLE_NAMES } from "./names/people";
+import { PLACES_NAMES } from "./names/places";
 import { ABSTRACT_NOUNS } from "./nouns/abstract";
+import { ANIMALS_NOUNS } from "./nouns/animals";
 import { BODY_NOUNS } from "./nouns/body";
 import { HOUSEHOLD_NOUNS } from "./nouns/household";
 import { MEASURES_NOUNS } from "./nouns/measures";
@@ -35,5 +39,9 @@ export function listNominalEntries(): NominalEntry[] {
     ...ADJECTIVES,
     ...ADVERBS,
     ...MEASURES_NOUNS,
+    ...ANIMALS_NOUNS,
+    ...PEOPLE_NAMES,
+    ...PLACES_NAMES,
+    ...MONTHS_NAMES,
   ];
 }

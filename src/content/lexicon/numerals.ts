@@ -23,6 +23,8 @@ export const NUMERALS: NumeralEntry[] = [
       "2fp": ["ܬܰܪܬܰܝܟܶܝܢ"],
       "1cp": ["ܬܪܰܝܢ"],
     },
+    spellings: ["ܬܪ̈ܶܝܢ"],
+    feminineSpellings: ["ܬܰܪ̈ܬܶܝܢ"],
   },
   {
     lemma: "ܬܠܳܬܳܐ",
@@ -107,6 +109,8 @@ export const NUMERALS: NumeralEntry[] = [
     frequency: 2,
     value: 12,
     feminine: "ܬܰܪܬܰܥܶܣܪܶܐ",
+    spellings: ["ܬܪ̈ܶܥܣܰܪ"],
+    feminineSpellings: ["ܬܰܪ̈ܬܰܥܶܣܪܶܐ", "ܬܰܪܬܰܥܣܪܶܐ"],
   },
   {
     lemma: "ܬܠܳܬܰܥܣܰܪ",
@@ -116,12 +120,12 @@ export const NUMERALS: NumeralEntry[] = [
     feminine: "ܬܠܳܬܰܥܶܣܪܶܐ",
   },
   {
-    lemma: "ܐܰܪܒܰܥܣܰܪ",
+    lemma: "ܐܰܪܒܬܰܥܣܰܪ",
     gloss: { en: "fourteen", ar: "أربعة عشر" },
     partOfSpeech: "numeral",
     value: 14,
-    spellings: ["ܐܰܪܒܬܰܥܣܰܪ"],
     feminine: "ܐܰܪܒܰܥܶܣܪܶܐ",
+    spellings: ["ܐܰܪܒܰܥܣܰܪ"],
   },
   {
     lemma: "ܚܰܡܫܰܥܣܰܪ",

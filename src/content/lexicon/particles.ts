@@ -160,6 +160,12 @@ export const PARTICLES: ParticleEntry[] = [
     frequency: 2,
   },
   {
+    lemma: "ܘܳܠܶܐ",
+    gloss: { en: "it is right, one must", ar: "ينبغي، يجب" },
+    partOfSpeech: "particle",
+    frequency: 2,
+  },
+  {
     lemma: "ܥܰܕ",
     gloss: { en: "while, until", ar: "بينما، ريثما" },
     partOfSpeech: "conjunction",
@@ -234,7 +240,7 @@ export const PARTICLES: ParticleEntry[] = [
     partOfSpeech: "particle",
   },
   {
-    lemma: "ܟܶܡܰܬ",
+    lemma: "ܟܺܐܡܰܬ",
     gloss: { en: "that is to say", ar: "أي، أعني" },
     partOfSpeech: "particle",
   },

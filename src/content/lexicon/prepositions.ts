@@ -139,6 +139,7 @@ export const PREPOSITIONS: ParticleEntry[] = [
     frequency: 1,
     suffixStems: ["ܒܰܝܢ"],
     suffixSet: "plural",
+    spellings: ["ܒܰܝܢ̈ܰܝ"],
   },
   {
     lemma: "ܐܰܟܘܳܬ",
@@ -162,22 +163,6 @@ export const PREPOSITIONS: ParticleEntry[] = [
     frequency: 1,
     suffixStems: ["ܒܶܠܥܳܕ"],
     suffixSet: "plural",
-  },
-  {
-    lemma: "ܚܕܳܪ̈ܰܝ",
-    gloss: { en: "around", ar: "حول" },
-    partOfSpeech: "preposition",
-    frequency: 1,
-    suffixStems: ["ܚܕܳܪ"],
-    suffixSet: "plural",
-  },
-  {
-    lemma: "ܒܶܣܬܰܪ",
-    gloss: { en: "behind", ar: "خلف، وراء" },
-    partOfSpeech: "preposition",
-    frequency: 1,
-    suffixStems: ["ܒܶܣܬܪ"],
-    closedStem: "ܒܶܣܬܰܪ",
   },
   {
     lemma: "ܣܛܰܪ",

@@ -14,8 +14,8 @@ const WEAK_INITIAL_PATTERN = /^(?:\u0710[\u0730-\u073D]|\u071D\u073A)/;
 /** The first pronounced consonant, after any silent letter, has a vowel. */
 const VOCALIZED_INITIAL_PATTERN =
   /^(?:.\u0331)?.[\u0307\u0308]?[\u0730-\u073D]/;
-/** "Six" and "sixty" keep the vowel of their older forms ܐܶܫܬܳܐ and ܐܶܫܬܺܝܢ. */
-const WORDS_WITH_PROSTHETIC_E = ["ܫܬܳܐ", "ܫܬܺܝܢ"];
+/** After a proclitic, "six" keeps the vowel of its older form ܐܶܫܬܳܐ. */
+const NUMERAL_SIX = "ܫܬܳܐ";
 
 function attachLetter(letter: string, text: string): string {
   if (WEAK_INITIAL_PATTERN.test(text)) {
@@ -24,9 +24,7 @@ function attachLetter(letter: string, text: string): string {
   if (VOCALIZED_INITIAL_PATTERN.test(text)) {
     return letter + text;
   }
-  return (
-    letter + (WORDS_WITH_PROSTHETIC_E.includes(text) ? RBASA : PTHAHA) + text
-  );
+  return letter + (text === NUMERAL_SIX ? RBASA : PTHAHA) + text;
 }
 
 /**

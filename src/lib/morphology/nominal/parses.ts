@@ -37,7 +37,8 @@ function listAdjectiveParses(): Parse[] {
   );
 }
 
-function listCandidateParses(entry: NominalEntry): Parse[] {
+/** Lists the cells of the part of speech of `entry` without inflecting; some may be empty. */
+export function listPossibleParses(entry: NominalEntry): Parse[] {
   switch (entry.partOfSpeech) {
     case "noun":
       return listNounParses();
@@ -57,7 +58,7 @@ function listCandidateParses(entry: NominalEntry): Parse[] {
 
 /** Lists every parse for which `inflectNominal` returns a form of `entry`. */
 export function listNominalParses(entry: NominalEntry): Parse[] {
-  return listCandidateParses(entry).filter(
+  return listPossibleParses(entry).filter(
     (parse) => inflectNominal(entry, parse).length > 0
   );
 }

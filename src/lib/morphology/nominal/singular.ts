@@ -84,14 +84,15 @@ function openLastSyllable(base: string): string | null {
     : base.slice(0, syllable.vowelIndex) + base.slice(syllable.vowelIndex + 1);
 }
 
-/** True after two consonants (ܡܰܠܟܰܬܗܽܘܢ) or a doubled one (ܡܶܠܰܬܗܽܘܢ); false in ܒܬܽܘܠܬܗܽܘܢ. */
+/** True after a cluster (ܡܰܠܟܰܬܗܽܘܢ) or a biliteral base (ܡܶܠܰܬܗܽܘܢ, ܫܳܥܰܬܗܽܘܢ); false in ܒܬܽܘܠܬܗܽܘܢ. */
 function needsHelpingVowelBeforeTaw(base: string): boolean {
   const syllable = findLastSyllable(base);
   if (!syllable) {
     return false;
   }
-  const isGeminate = !syllable.isLong && syllable.vowelIndex === 1;
-  return syllable.consonantCount > 1 || isGeminate;
+  const isBiliteral =
+    syllable.consonantCount === 1 && syllable.vowelIndex === 1;
+  return syllable.consonantCount > 1 || isBiliteral;
 }
 
 function resolveFeminineParts(

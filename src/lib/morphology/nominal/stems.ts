@@ -5,7 +5,9 @@ const RISH = "ܪ";
 const VOWEL_PATTERN = /[\u0730\u0733\u0736\u073A\u073D]/;
 const LEADING_VOWEL_PATTERN = /^\u0308?[\u0730\u0733\u0736\u073A\u073D]/;
 const CONSONANT_AND_ALAPH_PATTERN = /[\u0712-\u072C]\u0710$/;
-const SHIFTED_VOWEL_PATTERN = /([\u0733\u0736])\u0710\u0710$/;
+/** The vowel of -ā, -ē or -ātā, written before the alaph that ends a stem. */
+const SHIFTED_VOWEL_PATTERN =
+  /\u0308?[\u0733\u0736]\u0710(?=\u0710$)|\u0308\u0733\u0710(?=\u072C)/;
 /** A vowel that is long by its sign (ā) or its vowel letter, or else a short one. */
 const LAST_SYLLABLE_PATTERN =
   /(?:(\u073A\u0710?\u071D|\u073D\u0718|\u0736\u071D|[\u0730-\u073A]\u0710|\u0733)|[\u0730-\u073D])([^\u0730-\u073D]*)$/;
@@ -68,9 +70,8 @@ export function addEnding(stem: string, ending: string): string {
 /** The inverse of `addEnding`. Returns null if `text` does not have `ending`. */
 export function removeEnding(text: string, ending: string): string | null {
   const letters = removeSeyame(ending.slice(1));
-  const word = removeSeyame(text).replace(
-    SHIFTED_VOWEL_PATTERN,
-    `${ALAPH}$1${ALAPH}`
+  const word = removeSeyame(
+    text.replace(SHIFTED_VOWEL_PATTERN, (match) => ALAPH + match.slice(0, -1))
   );
   return word.endsWith(letters) ? word.slice(0, -letters.length) : null;
 }
