@@ -42,3 +42,32 @@ export function splitMarkedLetters(text: string): MarkedLetter[] {
   }
   return letters;
 }
+
+/**
+ * Separates the first `procliticCount` letters of `text` from their host word,
+ * and returns to an initial alaph or yudh the vowel that a proclitic took from it.
+ */
+export function detachProclitics(
+  text: string,
+  procliticCount: number
+): { proclitics: MarkedLetter[]; host: MarkedLetter[] } {
+  const host = splitMarkedLetters(text);
+  const proclitics = host.splice(0, procliticCount);
+  const lastProclitic = proclitics.at(-1);
+  const [initial] = host;
+  if (
+    !(lastProclitic && initial) ||
+    initial.vowel ||
+    initial.hasLineaOccultans
+  ) {
+    return { proclitics, host };
+  }
+  if (
+    initial.letter === "ܐ" ||
+    (initial.letter === "ܝ" && lastProclitic.vowel === "i")
+  ) {
+    initial.vowel = lastProclitic.vowel;
+    lastProclitic.vowel = null;
+  }
+  return { proclitics, host };
+}

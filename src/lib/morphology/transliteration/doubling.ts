@@ -1,0 +1,167 @@
+import type { WordForm } from "@/lib/morphology/entry";
+import {
+  type MarkedLetter,
+  splitMarkedLetters,
+} from "@/lib/morphology/marked-letters";
+import type { NominalEntry } from "@/lib/morphology/nominal/types";
+import type { Parse } from "@/lib/morphology/parse";
+import type { VerbEntry } from "@/lib/morphology/verb/types";
+import { getVerbClass } from "@/lib/morphology/verb/verb-class";
+import {
+  DOUBLED_LETTER_BY_LEMMA,
+  LEMMAS_WITHOUT_DOUBLING,
+} from "./lemma-facts";
+
+function followsShortVowel(letters: MarkedLetter[], index: number): boolean {
+  const vowel = letters[index - 1]?.vowel;
+  return vowel === "a" || vowel === "e";
+}
+
+/**
+ * A short vowel survives only in a closed syllable, so a consonant between it
+ * and another vowel is double. The vowel of an initial alaph is no evidence.
+ */
+function closesShortSyllable(letters: MarkedLetter[], index: number): boolean {
+  const followsInitialAlaph = index === 1 && letters[0]?.letter === "ܐ";
+  return (
+    followsShortVowel(letters, index) &&
+    !followsInitialAlaph &&
+    letters[index]?.letter !== "ܐ" &&
+    Boolean(letters[index]?.vowel)
+  );
+}
+
+/** The verbal noun of the Pael, as in šubbāḥā. */
+function isMiddleOfQuttala(letters: MarkedLetter[], index: number): boolean {
+  return (
+    index === 2 &&
+    letters.length === 5 &&
+    letters[0]?.vowel === "u" &&
+    letters[2]?.vowel === "ā" &&
+    letters[3]?.vowel === "ā"
+  );
+}
+
+function isDoubledInNominal(
+  letters: MarkedLetter[],
+  index: number,
+  entry: NominalEntry
+): boolean {
+  const lemmaLetters = splitMarkedLetters(entry.lemma);
+  const letter = letters[index]?.letter;
+  const continuesLemma =
+    index < letters.length - 1 &&
+    letter === lemmaLetters[index]?.letter &&
+    Boolean(letters[index - 1]?.vowel || letters[index - 2]?.vowel === "u") &&
+    letter !== letters[index + 1]?.letter;
+  if (continuesLemma && DOUBLED_LETTER_BY_LEMMA.get(entry.lemma) === letter) {
+    return true;
+  }
+  if (
+    entry.partOfSpeech === "name" ||
+    LEMMAS_WITHOUT_DOUBLING.includes(entry.lemma)
+  ) {
+    return false;
+  }
+  return (
+    closesShortSyllable(letters, index) ||
+    (continuesLemma &&
+      (closesShortSyllable(lemmaLetters, index) ||
+        isMiddleOfQuttala(lemmaLetters, index)))
+  );
+}
+
+/** In the Pael and Ethpaal, the first a belongs to the first radical, or to a prefix before a radical alaph. */
+function findSecondRadicalIndex(letters: MarkedLetter[], root: string): number {
+  const index = letters.findIndex(({ vowel }) => vowel === "a") + 1;
+  return root[0] === "ܐ" && letters[index]?.letter === "ܐ" ? index + 1 : index;
+}
+
+/** After a prefix, a lost radical doubles the next consonant: neppoq, neddaʿ, neʿʿol, nessaq. */
+function compensatesLostRadical(
+  letters: MarkedLetter[],
+  entry: VerbEntry
+): boolean {
+  const verbClass = getVerbClass(entry);
+  const second = letters[1];
+  if (
+    !(second && followsShortVowel(letters, 1)) ||
+    verbClass === "hollow" ||
+    entry.root.startsWith("ܐ")
+  ) {
+    return false;
+  }
+  const isFirstRadical =
+    second.letter === entry.root[0] || second.letter === "ܘ";
+  return (
+    !isFirstRadical ||
+    second.vowel !== null ||
+    verbClass === "geminate" ||
+    entry.root === "ܣܠܩ"
+  );
+}
+
+function isDoubledInVerb(
+  letters: MarkedLetter[],
+  index: number,
+  entry: VerbEntry,
+  { stem, tense }: Parse
+): boolean {
+  if (stem === "pael" || stem === "ethpaal") {
+    return (
+      index === findSecondRadicalIndex(letters, entry.root) &&
+      (Boolean(letters[index]?.vowel) ||
+        letters[index]?.letter !== letters[index + 1]?.letter)
+    );
+  }
+  const hasPrefix =
+    stem === "aphel" ||
+    (stem === "peal" && (tense === "imperfect" || tense === "infinitive"));
+  if (hasPrefix) {
+    return index === 1 && compensatesLostRadical(letters, entry);
+  }
+  return (
+    stem === "peal" &&
+    getVerbClass(entry) === "geminate" &&
+    closesShortSyllable(letters, index)
+  );
+}
+
+/** A taw absorbs the silent nun before it, also where the contracted enclitic drops that nun. */
+function hasAbsorbedNun(
+  letters: MarkedLetter[],
+  index: number,
+  { enclitic }: Parse
+): boolean {
+  const isLastTaw =
+    letters[index]?.letter === "ܬ" &&
+    letters.slice(index + 1).every(({ letter }) => letter !== "ܬ");
+  const previous = letters[index - 1];
+  const followsSilentNun =
+    previous?.letter === "ܢ" && previous.hasLineaOccultans;
+  const isContracted = Boolean(enclitic?.startsWith("2")) && Boolean(previous);
+  return isLastTaw && (followsSilentNun || isContracted);
+}
+
+/** Whether `letters[index]` is pronounced double. `letters` excludes proclitics. */
+export function isDoubled(
+  letters: MarkedLetter[],
+  index: number,
+  { entry, parse }: WordForm
+): boolean {
+  if (hasAbsorbedNun(letters, index, parse)) {
+    return true;
+  }
+  if (entry.partOfSpeech === "verb") {
+    return isDoubledInVerb(letters, index, entry, parse);
+  }
+  const person = parse.person ?? parse.enclitic;
+  if (
+    entry.partOfSpeech === "pronoun" &&
+    (person === "3mp" || person === "3fp")
+  ) {
+    // hennon, ʾennon
+    return index === 1;
+  }
+  return isDoubledInNominal(letters, index, entry);
+}

@@ -1,0 +1,53 @@
+// Western vowel signs do not show o, ē or a doubled consonant. These are the
+// words, other than verbs, in which no rule can recover them.
+
+/** The first u sign of the lemma stands for o. */
+export const LEMMAS_WITH_O = [
+  "ܟܽܠ",
+  "ܬܚܽܘܬ",
+  "ܡܬܽܘܡ",
+  "ܡܶܡܬܽܘܡ",
+  "ܐܽܘܫܰܥܢܳܐ",
+  "ܡܶܛܽܠ",
+  "ܨܠܽܘܬܳܐ",
+  "ܙܥܽܘܪܳܐ",
+  "ܬܶܫܒܽܘܚܬܳܐ",
+  "ܡܰܥܡܽܘܕܺܝܬܳܐ",
+  "ܚܶܫܽܘܟܳܐ",
+  "ܒܰܠܚܽܘܕ",
+  "ܝܶܫܽܘܥ",
+  "ܝܰܥܩܽܘܒ",
+  "ܫܶܡܥܽܘܢ",
+  "ܝܽܘܚܰܢܳܢ",
+];
+
+/** The first i sign of the lemma stands for ē. */
+export const LEMMAS_WITH_LONG_E = [
+  "ܪܺܝܫܳܐ",
+  "ܗܳܟܺܝܠ",
+  "ܡܶܟܺܝܠ",
+  "ܥܕܰܟܺܝܠ",
+  "ܐܰܡܺܝܢ",
+  "ܡܶܣܟܺܝܢܳܐ",
+  "ܥܺܝܕܬܳܐ",
+];
+
+/** The letter that is doubled although no short vowel in an open syllable shows it. */
+export const DOUBLED_LETTER_BY_LEMMA = new Map([
+  ["ܐܶܡܳܐ", "ܡ"],
+  ["ܐܶܠܳܐ", "ܠ"],
+  ["ܐܶܠܽܘ", "ܠ"],
+  ["ܐܰܦ̈ܶܐ", "ܦ"],
+  ["ܟܽܠ", "ܠ"],
+  ["ܐܶܠܽܘܠܳܐ", "ܠ"],
+  ["ܐܶܓܰܪܬܳܐ", "ܓ"],
+  ["ܚܽܘܒܳܐ", "ܒ"],
+  ["ܡܶܠܬܳܐ", "ܠ"],
+  ["ܥܶܠܬܳܐ", "ܠ"],
+  ["ܫܰܒܬܳܐ", "ܒ"],
+  ["ܓܰܢܬܳܐ", "ܢ"],
+  ["ܝܽܘܚܰܢܳܢ", "ܢ"],
+]);
+
+/** A short vowel stands in an open syllable. */
+export const LEMMAS_WITHOUT_DOUBLING = ["ܡܰܠܰܐܟܳܐ", "ܟܶܡܰܬ", "ܐܶܘܰܢܓܶܠܺܝܳܘܢ"];
