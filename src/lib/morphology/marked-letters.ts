@@ -23,6 +23,13 @@ const VOWEL_BY_MARK: Record<string, Vowel> = {
   "\u073E": "u",
 };
 
+/** Editions write these vowels on the letter itself or on the consonant before it. */
+const MOVABLE_VOWELS: Record<string, Vowel[]> = {
+  ܐ: ["a", "ā", "e", "i", "u"],
+  ܘ: ["u"],
+  ܝ: ["i"],
+};
+
 function isLetter(character: string): boolean {
   return character === "ܐ" || (character >= "ܒ" && character <= "ܬ");
 }
@@ -70,4 +77,23 @@ export function detachProclitics(
     lastProclitic.vowel = null;
   }
   return { proclitics, host };
+}
+
+/** Moves each movable vowel to a vowelless letter before it, so that ܩܘܽܡ equals ܩܽܘܡ. */
+export function normalizeVowelPositions(
+  letters: MarkedLetter[]
+): MarkedLetter[] {
+  const normalized = letters.map((letter) => ({ ...letter }));
+  for (let index = normalized.length - 1; index > 0; index -= 1) {
+    const [previous, current] = normalized.slice(index - 1);
+    if (
+      previous?.vowel === null &&
+      current?.vowel &&
+      MOVABLE_VOWELS[current.letter]?.includes(current.vowel)
+    ) {
+      previous.vowel = current.vowel;
+      current.vowel = null;
+    }
+  }
+  return normalized;
 }

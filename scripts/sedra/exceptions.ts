@@ -1,0 +1,3 @@
+import type { Exception } from "./types";
+
+export const EXCEPTIONS: Exception[] = [];
