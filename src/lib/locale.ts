@@ -21,3 +21,8 @@ export function selectLocale(languageCodes: (string | null)[]): Locale {
   }
   return "en";
 }
+
+/** The tag for numbers and dates. Like the course text, it uses Western digits in both languages. */
+export function getFormattingTag(locale: Locale): string {
+  return `${locale}-u-nu-latn`;
+}

@@ -1,0 +1,13 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "../package.json";
+
+const config: ExpoConfig = {
+  name: "Qanyo",
+  slug: "qanyo",
+  version,
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+};
+
+export default config;

@@ -1,0 +1,34 @@
+import { useLingui } from "@lingui/react/macro";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ScriptSwitch } from "@/components/syriac/ScriptSwitch";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+
+export function TabHeader({ title }: { title: string }): ReactNode {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+
+  return (
+    <View className="flex-row items-center gap-0.5 py-2 ps-4 pe-1.5">
+      <Text
+        adjustsFontSizeToFit
+        className="flex-1 text-lg min-[360px]:text-2xl"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        role="heading"
+        variant="title"
+      >
+        {title}
+      </Text>
+      <ScriptSwitch />
+      <IconButton
+        color="muted-foreground"
+        icon="settings-outline"
+        label={t`Settings`}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </View>
+  );
+}

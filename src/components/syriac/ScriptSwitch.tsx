@@ -1,0 +1,22 @@
+import { useLingui } from "@lingui/react/macro";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { scriptStyleAtom, updateSettingsAtom } from "@/store/settings";
+
+export function ScriptSwitch(): ReactNode {
+  const { t } = useLingui();
+  const updateSettings = useSetAtom(updateSettingsAtom);
+
+  return (
+    <SegmentedControl
+      label={t`Script style`}
+      onChange={(scriptStyle) => updateSettings({ scriptStyle })}
+      segments={[
+        { value: "serto", label: t`Serto` },
+        { value: "estrangela", label: t`Estrangela` },
+      ]}
+      value={useAtomValue(scriptStyleAtom)}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { t } from "@lingui/core/macro";
+import type { ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
+import { Toaster, toast } from "sonner-native";
+import type { ColorToken } from "@/hooks/use-theme-color";
+import { Button } from "./button";
+import { Card } from "./card";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+
+const SHORT_DURATION_MS = 2000;
+const LONG_DURATION_MS = 7000;
+
+interface ToastCardProps {
+  children?: ReactNode;
+  icon: IconName;
+  iconColor: ColorToken;
+  message: string;
+}
+
+function ToastCard({
+  icon,
+  iconColor,
+  message,
+  children,
+}: ToastCardProps): ReactNode {
+  return (
+    <Card
+      className="mx-4 min-h-13 flex-row items-center gap-3 rounded-card px-4 shadow-[0_6px_20px_rgba(13,17,38,0.2)] dark:bg-key"
+      role="alert"
+    >
+      <Icon color={iconColor} name={icon} size={22} />
+      <Text className="flex-1 py-3 font-semibold" variant="caption">
+        {message}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  return <Toaster gap={8} position="top-center" />;
+}
+
+// `message` is the toast id, so that a repeated message replaces itself.
+function showMessageToast(cardProps: ToastCardProps, duration: number): void {
+  AccessibilityInfo.announceForAccessibility(cardProps.message);
+  toast.custom(<ToastCard {...cardProps} />, {
+    id: cardProps.message,
+    duration,
+  });
+}
+
+export function showSuccessToast(message: string): void {
+  showMessageToast(
+    { message, icon: "checkmark-circle", iconColor: "success" },
+    SHORT_DURATION_MS
+  );
+}
+
+export function showErrorToast(message: string): void {
+  showMessageToast(
+    { message, icon: "alert-circle", iconColor: "destructive" },
+    LONG_DURATION_MS
+  );
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  function handleUndo(): void {
+    toast.dismiss(toastId);
+    onUndo();
+  }
+
+  AccessibilityInfo.announceForAccessibility(message);
+  const toastId = toast.custom(
+    <ToastCard
+      icon="trash-outline"
+      iconColor="muted-foreground"
+      message={message}
+    >
+      <Button
+        className="-me-2"
+        label={t`Undo`}
+        onPress={handleUndo}
+        variant="text"
+      />
+    </ToastCard>,
+    { duration: LONG_DURATION_MS }
+  );
+}

@@ -1,0 +1,2 @@
+/** Qanyo, "reed pen". */
+export const SYRIAC_APP_NAME = "ܩܰܢܝܳܐ";

@@ -1,0 +1,53 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import type { ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useTextDirection } from "@/hooks/use-text-direction";
+import { useThemeColor } from "@/hooks/use-theme-color";
+import { AboutScreen } from "@/screens/AboutScreen";
+import { SettingsScreen } from "@/screens/SettingsScreen";
+import type { StackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function useNavigationTheme(): Theme {
+  return {
+    dark: useColorScheme() === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: {
+      background: useThemeColor("background"),
+      border: useThemeColor("border"),
+      card: useThemeColor("background"),
+      notification: useThemeColor("destructive"),
+      primary: useThemeColor("primary"),
+      text: useThemeColor("foreground"),
+    },
+  };
+}
+
+// `getComponent` defers the evaluation of a screen's modules until it is opened.
+export function RootNavigator(): ReactNode {
+  const animation = useReducedMotion() ? "fade" : "default";
+
+  return (
+    <NavigationContainer
+      direction={useTextDirection()}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+      theme={useNavigationTheme()}
+    >
+      <Stack.Navigator screenOptions={{ animation, headerShown: false }}>
+        <Stack.Screen component={TabNavigator} name="Tabs" />
+        <Stack.Screen getComponent={() => SettingsScreen} name="Settings" />
+        <Stack.Screen getComponent={() => AboutScreen} name="About" />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

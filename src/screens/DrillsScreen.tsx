@@ -1,0 +1,14 @@
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+
+export function DrillsScreen(): ReactNode {
+  const { t } = useLingui();
+
+  return (
+    <Screen>
+      <TabHeader title={t`Drills`} />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+export function createSettings(overrides = {}) {
+  return {
+    scriptStyle: "serto",
+    defaultLayout: "quick",
+    showTranslit: true,
+    defaultSourceId: "sedra",
+    uiLocale: "en",
+    ...overrides,
+  };
+}

@@ -1,0 +1,71 @@
+import { screen } from "@testing-library/react-native";
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  pressHardwareBack,
+  renderApp,
+  restartApp,
+} from "./render-app";
+
+it.each([
+  "Keyboard",
+  "Dictionary",
+  "Drills",
+  "Grammar",
+])("opens Settings from the %s tab", async (tabName) => {
+  await renderApp();
+  await openTab(tabName);
+
+  await pressButton("Settings");
+
+  expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+});
+
+it("keeps the script style after a restart", async () => {
+  const services = await renderApp();
+  await pressButton("Settings");
+
+  await pressControl("radio", "Estrangela");
+  await restartApp(services);
+
+  expect(screen.getByRole("radio", { name: "Estrangela" })).toBeChecked();
+});
+
+it("stores the transliteration setting", async () => {
+  const { storage } = await renderApp();
+  await pressButton("Settings");
+
+  await pressControl("switch", "Show transliteration");
+
+  expect(storage.readCollection("settings").showTranslit).toBe(false);
+});
+
+it("shows an error when a setting cannot be written", async () => {
+  const { storage } = await renderApp();
+  storage.shouldFailWrite = () => true;
+
+  await pressControl("radio", "Estrangela");
+
+  expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+});
+
+describe("the font license sheet", () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton("Settings");
+    await pressButton(/^About Qanyo/);
+    await pressButton("Read the font license");
+  });
+
+  it("shows the license text", () => {
+    expect(screen.getByText(/^SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
+  });
+
+  it("closes on the back button without leaving the screen", async () => {
+    await pressHardwareBack();
+
+    expect(screen.queryByText(/^SIL OPEN FONT LICENSE/)).not.toBeOnTheScreen();
+    expect(screen.getByText("Your privacy")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet; Jest does not resolve class names.
+module.exports = {};
