@@ -992,6 +992,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     lemma: "ܬܡܺܝܗܳܐ",
     gloss: { en: "astonishing", ar: "عجيب" },
     partOfSpeech: "adjective",
+    spellings: ["ܬܰܡܺܝܗܳܐ"],
   },
   {
     lemma: "ܦܫܺܝܛܳܐ",
@@ -1092,6 +1093,12 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     gloss: { en: "hated", ar: "مكروه" },
     partOfSpeech: "adjective",
     absolute: null,
+    irregularCells: [
+      {
+        parse: { gender: "masculine", number: "plural", state: "absolute" },
+        texts: ["ܣܢܺܝܐܺܝܢ"],
+      },
+    ],
   },
   {
     lemma: "ܕܒܺܝܚܳܐ",

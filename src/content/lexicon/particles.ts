@@ -164,6 +164,7 @@ export const PARTICLES: ParticleEntry[] = [
     gloss: { en: "it is right, one must", ar: "ينبغي، يجب" },
     partOfSpeech: "particle",
     frequency: 2,
+    spellings: ["ܘܳܠܝܳܐ"],
   },
   {
     lemma: "ܥܰܕ",

@@ -18,6 +18,7 @@ export const PEOPLE_NAMES: NameEntry[] = [
     gloss: { en: "Paul", ar: "بولس" },
     partOfSpeech: "name",
     frequency: 3,
+    spellings: ["ܦܰܘܠܶܐ"],
   },
   {
     lemma: "ܝܽܘܚܰܢܳܢ",
@@ -96,6 +97,7 @@ export const PEOPLE_NAMES: NameEntry[] = [
     gloss: { en: "Elijah", ar: "إيليّا" },
     partOfSpeech: "name",
     frequency: 2,
+    spellings: ["ܐܶܠܺܝܳܐ"],
   },
   {
     lemma: "ܦܺܝܠܺܝܦܳܘܣ",
@@ -225,7 +227,7 @@ export const PEOPLE_NAMES: NameEntry[] = [
     frequency: 1,
   },
   {
-    lemma: "ܐܰܓܪܺܝܦܳܘܣ",
+    lemma: "ܐܰܓܪܺܦܳܘܣ",
     gloss: { en: "Agrippa", ar: "أغريبا" },
     partOfSpeech: "name",
     frequency: 1,

@@ -6,6 +6,7 @@ export const PLACES_NAMES: NameEntry[] = [
     gloss: { en: "Jerusalem", ar: "أورشليم" },
     partOfSpeech: "name",
     frequency: 3,
+    spellings: ["ܐܽܘܪܺܝܫܠܶܡ"],
   },
   {
     lemma: "ܐܺܝܣܪܳܐܝܶܠ",

@@ -149,7 +149,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     frequency: 2,
   },
   {
-    lemma: "ܪܰܚܡ̈ܶܐ",
+    lemma: "ܪ̈ܰܚܡܶܐ",
     gloss: { en: "mercy", ar: "رحمة" },
     partOfSpeech: "noun",
     gender: "masculine",
@@ -208,6 +208,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    closedStem: "ܬܺܐܪܬ",
   },
   {
     lemma: "ܥܰܘܠܳܐ",
@@ -427,7 +428,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
-    spellings: ["ܦܶܠܓܽܘܬܳܐ"],
+    plurals: ["ܦܳܠܰܓܘ̈ܳܬܳܐ"],
   },
   {
     lemma: "ܒܶܗܬܬܳܐ",
@@ -804,7 +805,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     gender: "masculine",
   },
   {
-    lemma: "ܦܰܪܗܶܣܺܝܰܐ",
+    lemma: "ܦܰܪܶܗܣܺܝܰܐ",
     gloss: { en: "boldness", ar: "جرأة، دالّة" },
     partOfSpeech: "noun",
     gender: "feminine",
@@ -957,6 +958,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     gloss: { en: "journey, course", ar: "مسيرة" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܐܽܘܪܥܳܐ",

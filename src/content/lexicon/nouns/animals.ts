@@ -97,6 +97,7 @@ export const ANIMALS_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    absolute: "ܬܰܪܢܳܓܽܘܠ",
   },
   {
     lemma: "ܝܰܘܢܳܐ",
@@ -140,6 +141,7 @@ export const ANIMALS_NOUNS: NounEntry[] = [
     gloss: { en: "birds of the air", ar: "طير" },
     partOfSpeech: "noun",
     gender: "feminine",
+    plurals: [],
   },
   {
     lemma: "ܬܰܘܪܬܳܐ",
@@ -166,6 +168,7 @@ export const ANIMALS_NOUNS: NounEntry[] = [
     gloss: { en: "dog", ar: "كلب" },
     partOfSpeech: "noun",
     gender: "masculine",
+    absolute: "ܟܠܶܒ",
   },
   {
     lemma: "ܒܰܩܪܳܐ",
@@ -178,6 +181,7 @@ export const ANIMALS_NOUNS: NounEntry[] = [
     gloss: { en: "flock, pasture", ar: "رعيّة، مرعى" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܐܳܟܶܕܢܳܐ",

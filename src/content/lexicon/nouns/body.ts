@@ -264,6 +264,7 @@ export const BODY_NOUNS: NounEntry[] = [
     gloss: { en: "bone", ar: "عظم" },
     partOfSpeech: "noun",
     gender: "masculine",
+    absolute: "ܓܪܶܡ",
   },
   {
     lemma: "ܣܶܦܬܳܐ",
@@ -340,6 +341,7 @@ export const BODY_NOUNS: NounEntry[] = [
     gloss: { en: "kidney", ar: "كلية" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܟܰܒܕܳܐ",
@@ -370,12 +372,14 @@ export const BODY_NOUNS: NounEntry[] = [
     gloss: { en: "cheek", ar: "خدّ" },
     partOfSpeech: "noun",
     gender: "masculine",
+    absolute: null,
   },
   {
     lemma: "ܫܠܰܕܳܐ",
     gloss: { en: "corpse", ar: "جثّة" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܐܶܫܳܬܳܐ",

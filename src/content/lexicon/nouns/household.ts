@@ -162,6 +162,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: null,
   },
   {
     lemma: "ܙܳܒܽܘܪܳܐ",
@@ -273,6 +274,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: null,
   },
   {
     lemma: "ܥܰܡܽܘܕܳܐ",
@@ -325,6 +327,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: [],
+    absolute: null,
   },
   {
     lemma: "ܐܶܣܛܠܳܐ",
@@ -351,6 +354,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     gloss: { en: "corner", ar: "زاوية" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܚܰܠܳܐ",
@@ -371,6 +375,8 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܥܰܪ̈ܩܶܐ"],
+    spellings: ["ܥܶܪܰܩܬܳܐ"],
+    absolute: null,
   },
   {
     lemma: "ܟܺܝܣܳܐ",
@@ -383,6 +389,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     gloss: { en: "wing, edge", ar: "جناح، طرف" },
     partOfSpeech: "noun",
     gender: "feminine",
+    plurals: ["ܟܶܢܦ̈ܶܐ", "ܟܶܢܦ̈ܳܬܳܐ"],
   },
   {
     lemma: "ܥܶܠܺܝܬܳܐ",
@@ -390,6 +397,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܥܶܠ̈ܳܬܳܐ"],
+    absolute: null,
   },
   {
     lemma: "ܡܰܥܨܰܪܬܳܐ",
@@ -545,12 +553,14 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     gloss: { en: "covering", ar: "كساء" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܬܰܫܘܺܝܬܳܐ",
     gloss: { en: "bedding", ar: "فراش" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܥܶܙܰܩܬܳܐ",
@@ -558,6 +568,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܥܶܙܩ̈ܳܬܳܐ"],
+    spellings: ["ܥܶܙܶܩܬܳܐ"],
   },
   {
     lemma: "ܨܶܒܬܳܐ",
@@ -589,12 +600,14 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܡܰܓܠ̈ܶܐ"],
+    absolute: null,
   },
   {
     lemma: "ܡܰܚܙܺܝܬܳܐ",
     gloss: { en: "mirror", ar: "مرآة" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܣܰܡܳܐ",

@@ -44,6 +44,7 @@ export const MEASURES_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    absolute: "ܦܠܶܓ",
   },
   {
     lemma: "ܡܫܽܘܚܬܳܐ",
@@ -51,6 +52,7 @@ export const MEASURES_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    plurals: ["ܡܽܘܫܚ̈ܳܬܳܐ"],
   },
   {
     lemma: "ܟܰܟܪܳܐ",

@@ -69,6 +69,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 2,
+    plurals: ["ܢܽܘܪ̈ܘܳܬܳܐ"],
   },
   {
     lemma: "ܢܽܘܗܪܳܐ",
@@ -164,6 +165,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    absolute: "ܟܪܶܡ",
   },
   {
     lemma: "ܬܺܐܬܳܐ",
@@ -285,7 +287,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
-    plurals: ["ܝܰܡܡ̈ܳܬܳܐ"],
+    plurals: [],
   },
   {
     lemma: "ܝܰܒܫܳܐ",
@@ -348,6 +350,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    absolute: "ܥܒܰܪ",
   },
   {
     lemma: "ܕܰܒܪܳܐ",
@@ -386,6 +389,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: [],
+    absolute: null,
   },
   {
     lemma: "ܓܦܶܬܳܐ",
@@ -429,12 +433,14 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     plurals: [],
+    absolute: null,
   },
   {
     lemma: "ܥܰܦܪܳܐ",
     gloss: { en: "dust, soil", ar: "تراب" },
     partOfSpeech: "noun",
     gender: "masculine",
+    absolute: "ܥܦܰܪ",
   },
   {
     lemma: "ܛܺܝܢܳܐ",
@@ -584,6 +590,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     gloss: { en: "flame", ar: "لهيب" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܓܽܘܡܰܪܬܳܐ",
@@ -591,6 +598,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܓܽܘܡܪ̈ܶܐ"],
+    absolute: null,
   },
   {
     lemma: "ܙܰܠܺܝܩܳܐ",
@@ -668,6 +676,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܫܶܒܠ̈ܶܐ"],
+    absolute: null,
   },
   {
     lemma: "ܥܒܽܘܪܳܐ",
@@ -735,5 +744,6 @@ export const NATURE_NOUNS: NounEntry[] = [
     gloss: { en: "speck, straw", ar: "قذى، قشّة" },
     partOfSpeech: "noun",
     gender: "masculine",
+    absolute: null,
   },
 ];

@@ -339,11 +339,12 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     frequency: 1,
   },
   {
-    lemma: "ܐܶܣܛܪܰܛܝܽܘܛܳܐ",
+    lemma: "ܐܶܣܛܪܰܛܺܝܳܘܛܳܐ",
     gloss: { en: "soldier", ar: "جنديّ" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    spellings: ["ܣܛܪܰܛܺܝܳܘܛܳܐ"],
   },
   {
     lemma: "ܩܶܢܛܪܽܘܢܳܐ",
@@ -430,6 +431,8 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: "ܙܳܢܝܳܐ",
+    construct: "ܙܳܢܝܰܬ",
   },
   {
     lemma: "ܙܰܢܳܝܳܐ",
@@ -709,6 +712,7 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     gloss: { en: "lady, mistress", ar: "سيّدة" },
     partOfSpeech: "noun",
     gender: "feminine",
+    closedStem: "ܡܳܪܬ",
   },
   {
     lemma: "ܐܺܝܙܓܰܕܳܐ",

@@ -149,6 +149,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 2,
+    absolute: "ܫܒܽܘܚ",
   },
   {
     lemma: "ܦܪܺܝܫܳܐ",
@@ -179,6 +180,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     gender: "feminine",
     frequency: 2,
     plurals: ["ܐܳܬܘ̈ܳܬܳܐ"],
+    construct: "ܐܳܬ",
   },
   {
     lemma: "ܣܳܛܳܢܳܐ",
@@ -209,7 +211,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     frequency: 2,
   },
   {
-    lemma: "ܐܶܘܰܢܓܶܠܝܳܘܢ",
+    lemma: "ܐܶܘܰܢܓܶܠܺܝܳܘܢ",
     gloss: { en: "Gospel", ar: "إنجيل" },
     partOfSpeech: "noun",
     gender: "masculine",
@@ -244,6 +246,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 2,
+    absolute: null,
   },
   {
     lemma: "ܩܽܘܪܒܳܢܳܐ",
@@ -358,6 +361,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    plurals: ["ܢܒܺܝܰܘ̈ܳܬܳܐ"],
   },
   {
     lemma: "ܓܽܘܕܳܦܳܐ",
@@ -481,6 +485,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     gender: "feminine",
     frequency: 1,
     spellings: ["ܪܺܫܺܝܬܳܐ"],
+    absolute: null,
   },
   {
     lemma: "ܒܶܣܡܳܐ",
@@ -579,6 +584,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     gloss: { en: "purification", ar: "تطهير" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܡܰܫܠܡܳܢܽܘܬܳܐ",

@@ -256,6 +256,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: null,
   },
   {
     lemma: "ܫܰܝܢܳܐ",
@@ -348,6 +349,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: null,
   },
   {
     lemma: "ܙܰܝܢܳܐ",

@@ -165,6 +165,7 @@ export const SPEECH_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    absolute: null,
   },
   {
     lemma: "ܫܰܪܒܳܐ",
@@ -295,6 +296,7 @@ export const SPEECH_NOUNS: NounEntry[] = [
     gloss: { en: "insult", ar: "شتيمة" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
   {
     lemma: "ܚܶܣܕܳܐ",

@@ -64,9 +64,9 @@ export const TIME_NOUNS: NounEntry[] = [
     gender: "feminine",
     frequency: 2,
     absolute: null,
-    construct: null,
     closedStem: "ܚܰܪܬ",
     plurals: [],
+    construct: "ܚܰܪܰܬ",
   },
   {
     lemma: "ܥܶܕܳܢܳܐ",
@@ -135,6 +135,7 @@ export const TIME_NOUNS: NounEntry[] = [
     gender: "feminine",
     frequency: 1,
     plurals: [],
+    absolute: null,
   },
   {
     lemma: "ܣܰܬܘܳܐ",
@@ -191,5 +192,6 @@ export const TIME_NOUNS: NounEntry[] = [
     gloss: { en: "founding", ar: "تأسيس" },
     partOfSpeech: "noun",
     gender: "feminine",
+    absolute: null,
   },
 ];

@@ -58,7 +58,7 @@ export function buildDeclension(
     };
   }
   const stem = removeEnding(emphatic, SINGULAR_ENDINGS.basic.emphatic);
-  // A word without the emphatic ending, such as ܐܶܘܰܢܓܶܠܺܝܝܽܘܢ, has one singular form.
+  // A word without the emphatic ending, such as ܐܶܘܰܢܓܶܠܺܝܳܘܢ, has one singular form.
   if (!stem) {
     return {
       singular: createNumberForms([emphatic]),
