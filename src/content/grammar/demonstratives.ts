@@ -1,3 +1,4 @@
+import { MASCULINE_SINGULAR } from "@/content/paradigms/agreement";
 import {
   getDeterminer,
   listDemonstrativePhraseRows,
@@ -12,8 +13,6 @@ import { getNoun, getWord } from "@/content/paradigms/words";
 import { joinWords, prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
-
-const MASCULINE_SINGULAR = { gender: "masculine", number: "singular" } as const;
 
 export const DEMONSTRATIVE_CARDS: CardDefinition[] = [
   {

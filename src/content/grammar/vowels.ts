@@ -3,7 +3,11 @@ import {
   type VowelSign,
   WESTERN_VOWELS,
 } from "@/content/alphabet";
-import { EXAMPLE_HEADINGS, HEADINGS } from "@/content/paradigms/headings";
+import {
+  EXAMPLE_HEADINGS,
+  HEADINGS,
+  PLURAL_HEADINGS,
+} from "@/content/paradigms/headings";
 import {
   addHardSoftDots,
   getSyllable,
@@ -96,7 +100,7 @@ export const VOWEL_CARDS: CardDefinition[] = [
         ar: prose`السيامي نقطتان فوق الكلمة تدلّان على الجمع ولا تُلفظان. وقد تكونان الفارق الوحيد في النص غير المشكول، فحروف ${getNoun("king")} هي نفسها حروف ${getPlural("king")}.\n\nتوضعان على أي حرف، وإذا وقعتا على «ريش» حلّتا محل نقطته.`,
       },
       table: {
-        headings: [HEADINGS.meaning, HEADINGS.singular, HEADINGS.plural],
+        headings: PLURAL_HEADINGS,
         rows: listPluralExamples(["king", "book", "man"]),
       },
     }),

@@ -2,7 +2,7 @@ import { type CourseText, prose } from "@/lib/course/course-text";
 import type { LocalizedText } from "@/lib/locale";
 import { describeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
-import type { Gender, GrammaticalNumber } from "@/lib/morphology/parse";
+import type { Gender, GrammaticalNumber, Parse } from "@/lib/morphology/parse";
 import { getNoun, type NounKey } from "./words";
 
 export interface Agreement {
@@ -15,8 +15,13 @@ export interface AgreementNoun extends Agreement {
   meaning: LocalizedText;
 }
 
+export const MASCULINE_SINGULAR: Agreement = {
+  gender: "masculine",
+  number: "singular",
+};
+
 export const AGREEMENTS: Agreement[] = [
-  { gender: "masculine", number: "singular" },
+  MASCULINE_SINGULAR,
   { gender: "feminine", number: "singular" },
   { gender: "masculine", number: "plural" },
   { gender: "feminine", number: "plural" },
@@ -58,14 +63,8 @@ export function getAgreementForm({ key, number }: AgreementNoun): WordForm {
   return getNoun(key, { number });
 }
 
-export function describeAgreement({
-  gender,
-  number,
-}: Agreement): LocalizedText {
-  return {
-    en: describeParse({ gender, number }, "en"),
-    ar: describeParse({ gender, number }, "ar"),
-  };
+export function describeFeatures(parse: Parse): LocalizedText {
+  return { en: describeParse(parse, "en"), ar: describeParse(parse, "ar") };
 }
 
 export function explainAgreement(
@@ -73,7 +72,7 @@ export function explainAgreement(
   agreeingWord: CourseText
 ): CourseText {
   const form = getAgreementForm(noun);
-  const features = describeAgreement(noun);
+  const features = describeFeatures(noun);
   return {
     en: prose`The noun ${form} “${noun.meaning}” is ${features}, so it takes ${agreeingWord}.`,
     ar: prose`الاسم ${form} «${noun.meaning}» ${features} في السريانية، فيوافقه ${agreeingWord}.`,

@@ -4,10 +4,11 @@ import type { LocalizedText } from "@/lib/locale";
 import type { PartOfSpeech, WordForm } from "@/lib/morphology/entry";
 import {
   type Agreement,
-  describeAgreement,
+  describeFeatures,
   getAgreementKey,
+  MASCULINE_SINGULAR,
 } from "./agreement";
-import { getNoun, getPlural, getWord, NOUNS, type NounKey } from "./words";
+import { getNoun, getPlural, getWord } from "./words";
 
 const LEMMAS = { near: "ܗܳܢܳܐ", far: "ܗܰܘ", which: "ܐܰܝܢܳܐ" };
 
@@ -247,7 +248,7 @@ function buildDeterminerRow(cell: DeterminerCell): ParadigmRow {
   const role = DETERMINER_ROLES[cell.determiner];
   const features = cell.isCommon
     ? { en: "plural, for both genders", ar: "جمع للمذكر والمؤنث" }
-    : describeAgreement(cell);
+    : describeFeatures(cell);
   return {
     form,
     meaning: cell.meaning,
@@ -318,16 +319,15 @@ export function listQuestionAdverbRows(): RowDefinition[] {
 
 function buildRelativeRow(
   head: CourseText,
-  noun: NounKey,
   meaning: LocalizedText
 ): ParadigmRow {
-  const place = getNoun(noun, { proclitics: ["beth"] });
+  const predicate = getNoun("house", { proclitics: ["beth"] });
   return {
-    form: joinWords(head, getNoun(noun, { proclitics: ["dalath", "beth"] })),
+    form: joinWords(head, getNoun("house", { proclitics: ["dalath", "beth"] })),
     meaning,
     rule: {
-      en: prose`The dalath means “who”, and ties ${place} “in the ${NOUNS[noun]}” to ${head}.`,
-      ar: prose`الدال اسم موصول يصل ${place} «في ال${NOUNS[noun]}» بكلمة ${head}.`,
+      en: prose`The dalath means “who”, and ties ${predicate} “in the house” to ${head}.`,
+      ar: prose`الدال اسم موصول يصل ${predicate} «في البيت» بكلمة ${head}.`,
     },
   };
 }
@@ -336,7 +336,7 @@ export const RELATIVE_ROWS: RowDefinition[] = [
   {
     key: "man-house",
     build: () =>
-      buildRelativeRow(getNoun("man"), "house", {
+      buildRelativeRow(getNoun("man"), {
         en: "the man who is in the house",
         ar: "الرجل الذي في البيت",
       }),
@@ -344,7 +344,7 @@ export const RELATIVE_ROWS: RowDefinition[] = [
   {
     key: "men-house",
     build: () =>
-      buildRelativeRow(getPlural("man"), "house", {
+      buildRelativeRow(getPlural("man"), {
         en: "the men who are in the house",
         ar: "الرجال الذين في البيت",
       }),
@@ -352,7 +352,7 @@ export const RELATIVE_ROWS: RowDefinition[] = [
   {
     key: "woman-house",
     build: () =>
-      buildRelativeRow(getNoun("woman"), "house", {
+      buildRelativeRow(getNoun("woman"), {
         en: "the woman who is in the house",
         ar: "المرأة التي في البيت",
       }),
@@ -360,18 +360,16 @@ export const RELATIVE_ROWS: RowDefinition[] = [
   {
     key: "he-house",
     build: () =>
-      buildRelativeRow(
-        getDeterminer("far", { gender: "masculine", number: "singular" }),
-        "house",
-        { en: "he who is in the house", ar: "ذلك الذي في البيت" }
-      ),
+      buildRelativeRow(getDeterminer("far", MASCULINE_SINGULAR), {
+        en: "he who is in the house",
+        ar: "ذلك الذي في البيت",
+      }),
   },
   {
     key: "she-house",
     build: () =>
       buildRelativeRow(
         getDeterminer("far", { gender: "feminine", number: "singular" }),
-        "house",
         { en: "she who is in the house", ar: "تلك التي في البيت" }
       ),
   },
@@ -380,7 +378,6 @@ export const RELATIVE_ROWS: RowDefinition[] = [
     build: () =>
       buildRelativeRow(
         getDeterminer("which", { gender: "masculine", number: "plural" }),
-        "house",
         { en: "those who are in the house", ar: "أولئك الذين في البيت" }
       ),
   },

@@ -20,3 +20,11 @@ export const EXAMPLE_HEADINGS: LocalizedText[] = [
   HEADINGS.meaning,
   HEADINGS.example,
 ];
+
+export const PLURAL_HEADINGS: LocalizedText[] = [
+  HEADINGS.meaning,
+  HEADINGS.singular,
+  HEADINGS.plural,
+];
+
+export const STATE_HEADINGS: LocalizedText[] = [HEADINGS.state, HEADINGS.form];

@@ -27,6 +27,17 @@ export const ALL_PERSONS: PersonKey[] = [
   ...PLURAL_PERSONS,
 ];
 
+/** All but the feminine persons that texts rarely use. */
+export const FREQUENT_PERSONS: PersonKey[] = [
+  "1cs",
+  "2ms",
+  "3ms",
+  "3fs",
+  "1cp",
+  "2mp",
+  "3mp",
+];
+
 export const THIRD_PERSONS: Record<
   GrammaticalNumber,
   Record<Gender, PersonKey>

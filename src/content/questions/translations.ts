@@ -1,10 +1,11 @@
-import { EXAMPLE_HEADINGS } from "@/content/paradigms/headings";
+import { EXAMPLE_HEADINGS, STATE_HEADINGS } from "@/content/paradigms/headings";
 import { prose } from "@/lib/course/course-text";
 import type { QuestionDefinition } from "@/lib/course/definitions";
 import {
   listParadigmQuestions,
   type RowDefinition,
 } from "@/lib/course/paradigm";
+import type { LocalizedText } from "@/lib/locale";
 
 /** Asks each of `rows` both ways, in wording that suits a phrase or a sentence. */
 export function listPhraseQuestions(
@@ -45,6 +46,29 @@ export function listWordQuestions(
     createFormInstruction: (meaning) => ({
       en: prose`Which word means “${meaning}”?`,
       ar: prose`أيّ كلمة تعني «${meaning}»؟`,
+    }),
+  });
+}
+
+/** Asks both ways about rows whose meanings are the grammatical features of one `word`. */
+export function listParseQuestions(
+  cardId: string,
+  rows: RowDefinition[],
+  key: string,
+  word: LocalizedText
+): QuestionDefinition[] {
+  return listParadigmQuestions({
+    key,
+    cardId,
+    rows,
+    headings: STATE_HEADINGS,
+    meaningInstruction: {
+      en: `Which form of “${word.en}” is this?`,
+      ar: `أيّ صيغة هذه من كلمة «${word.ar}»؟`,
+    },
+    createFormInstruction: (features) => ({
+      en: prose`Which is “${word}” in the ${features}?`,
+      ar: prose`أيّ صيغة من كلمة «${word}» وصفها: ${features}؟`,
     }),
   });
 }

@@ -78,13 +78,13 @@ export function buildParadigmTable(
   return { headings, rows: rows.map((row) => [row.meaning, row.form]) };
 }
 
-/** Builds the options of a question whose answer is the row `answerKey`. */
+/** Builds the options and explanation of a question whose answer is the row `answerKey`. */
 export function buildOptions(
   definitions: RowDefinition[],
   answerKey: string,
   direction: Direction,
   seed: string = answerKey
-): Pick<QuestionContent, "answer" | "distractors"> {
+): Pick<QuestionContent, "answer" | "distractors" | "explanation"> {
   const rows = definitions.map(({ key, build }) => ({ ...build(), key }));
   const answer = rows.find((row) => row.key === answerKey);
   if (!answer) {
@@ -97,6 +97,7 @@ export function buildOptions(
   return {
     answer: createOption(answer),
     distractors: selectDistractors(rows, answer, seed).map(createOption),
+    explanation: answer.rule,
   };
 }
 
@@ -120,7 +121,6 @@ function buildQuestion(
     ...prompt,
     ...buildOptions(paradigm.rows, answerRow.key, direction, questionKey),
     cardId: answer.cardId ?? paradigm.cardId,
-    explanation: answer.rule,
     table: buildParadigmTable(paradigm.rows, paradigm.headings),
   };
 }
