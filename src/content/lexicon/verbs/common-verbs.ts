@@ -208,6 +208,15 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܘܠܝ",
     stems: ["peal"],
     gloss: { en: "be proper", ar: "ينبغي" },
+    irregularParts: {
+      peal: {
+        perfect: [],
+        imperfect: [],
+        imperative: [],
+        infinitive: [],
+        passiveParticiple: [],
+      },
+    },
     frequency: 2,
   },
   {
@@ -399,6 +408,15 @@ export const COMMON_VERBS: VerbEntry[] = [
       ethpaal: { en: "be justified", ar: "تبرّر" },
       peal: { en: "be right", ar: "وجب" },
     },
+    irregularParts: {
+      peal: {
+        perfect: [],
+        imperfect: [],
+        imperative: [],
+        infinitive: [],
+        passiveParticiple: [],
+      },
+    },
     frequency: 2,
   },
   {
@@ -419,12 +437,13 @@ export const COMMON_VERBS: VerbEntry[] = [
     lemma: "ܦܪܰܫ",
     partOfSpeech: "verb",
     root: "ܦܪܫ",
-    stems: ["peal", "pael", "ethpeel", "ethpaal"],
+    stems: ["peal", "pael", "ethpeel", "ethpaal", "aphel"],
     gloss: { en: "separate", ar: "فصل" },
     stemGlosses: {
       pael: { en: "distinguish, explain", ar: "ميّز، فسّر" },
       ethpeel: { en: "be separated", ar: "انفصل" },
       ethpaal: { en: "be separated", ar: "انفصل" },
+      aphel: { en: "set apart", ar: "أفرز" },
     },
     frequency: 2,
   },

@@ -42,7 +42,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "come", ar: "أتى" },
     stemGlosses: { aphel: { en: "bring", ar: "أحضر" } },
     irregularParts: {
-      peal: { imperative: "ܬܳܐ", infinitive: "ܡܶܐܬܳܐ" },
+      peal: { imperative: "ܬܳܐ", infinitive: "ܡܶܐܬܳܐ", passiveParticiple: [] },
       aphel: {
         perfect: "ܐܰܝܬܺܝ",
         imperfect: "ܢܰܝܬܶܐ",
@@ -399,12 +399,13 @@ export const CORE_VERBS: VerbEntry[] = [
           { full: "ܚܳܝܶܐ", beforeVowel: "ܚܳܝ" },
           { full: "ܚܳܐܶܐ", beforeVowel: "ܚܳܝ" },
         ],
+        passiveParticiple: [],
       },
       aphel: {
         perfect: "ܐܰܚܺܝ",
         imperfect: ["ܢܰܚܶܐ", "ܢܰܐܚܶܐ"],
         imperative: "ܐܰܚܳܐ",
-        infinitive: "ܡܰܚܳܝܽܘ",
+        infinitive: ["ܡܰܚܳܝܽܘ", "ܡܰܐܚܳܝܽܘ"],
         activeParticiple: ["ܡܰܚܶܐ", "ܡܰܐܚܶܐ"],
         passiveParticiple: "ܡܰܚܰܝ",
       },
@@ -513,9 +514,13 @@ export const CORE_VERBS: VerbEntry[] = [
     lemma: "ܝܺܬܶܒ",
     partOfSpeech: "verb",
     root: "ܝܬܒ",
-    stems: ["peal", "aphel"],
+    quadriliteralRoot: "ܬܘܬܒ",
+    stems: ["peal", "aphel", "ethQuadriliteral"],
     gloss: { en: "sit, dwell", ar: "جلس، سكن" },
-    stemGlosses: { aphel: { en: "seat, settle", ar: "أجلس، أسكن" } },
+    stemGlosses: {
+      aphel: { en: "seat, settle", ar: "أجلس، أسكن" },
+      ethQuadriliteral: { en: "sojourn", ar: "نزل غريبًا" },
+    },
     irregularParts: {
       peal: {
         imperfect: "ܢܶܬܶܒ",
@@ -572,7 +577,12 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be taken up", ar: "ارتفع" },
     },
     irregularParts: {
-      peal: { imperfect: "ܢܶܣܰܩ", imperative: "ܣܰܩ", infinitive: "ܡܶܣܰܩ" },
+      peal: {
+        imperfect: "ܢܶܣܰܩ",
+        imperative: "ܣܰܩ",
+        infinitive: "ܡܶܣܰܩ",
+        passiveParticiple: "ܣܰܠܺܝܩ",
+      },
       aphel: {
         perfect: "ܐܰܣܶܩ",
         imperfect: "ܢܰܣܶܩ",

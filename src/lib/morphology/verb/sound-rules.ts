@@ -46,8 +46,8 @@ export function transposeSibilant(form: string): string {
  * still written. Scribes may omit it before teth or the second taw of ܐܶܬܬ.
  */
 export function canOmitEthTaw(form: string, root: string): boolean {
-  const nextLetter = form[ETH_TAW_INDEX + 1];
-  return nextLetter === "ܛ" || (nextLetter === "ܬ" && !root.startsWith("ܬ"));
+  const letters = form.slice(ETH_TAW_INDEX, ETH_TAW_INDEX + 2);
+  return letters === "ܬܛ" || (letters === "ܬܬ" && !root.startsWith("ܬ"));
 }
 
 export function omitEthTaw(form: string): string {

@@ -34,8 +34,8 @@ export type PrincipalPart = string | PrincipalPartWithBases;
 
 /**
  * The forms of one stem from which all others follow. An array holds the
- * textbook form and then its variants. The one participle of an Eth- stem is
- * its `activeParticiple`.
+ * textbook form and then its variants, and is empty for a tense that the verb
+ * lacks. The one participle of an Eth- stem is its `activeParticiple`.
  */
 export type PrincipalParts = Partial<
   Record<Tense, PrincipalPart | PrincipalPart[]>

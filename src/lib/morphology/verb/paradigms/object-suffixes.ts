@@ -23,6 +23,12 @@ export const HEAVY_SUFFIXES: SuffixSet = {
 
 export const AFTER_TAW: SuffixSet = { ...AFTER_CONSONANT, ...HEAVY_SUFFIXES };
 
+/** This infinitive is a noun in form, and may take the possessive suffix for "me". */
+export const AFTER_INFINITIVE_TAW: SuffixSet = {
+  ...AFTER_TAW,
+  "1cs": ["ـܰܢܝ", "ـܝ"],
+};
+
 export const WITH_A: SuffixSet = {
   "3ms": ["ـܳܝܗ̱ܝ"],
   "3fs": ["ـܳܗ̇"],

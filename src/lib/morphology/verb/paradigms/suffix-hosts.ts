@@ -6,6 +6,7 @@ import {
   AFTER_IMPERATIVE,
   AFTER_IMPERFECT,
   AFTER_IMPERFECT_NUN,
+  AFTER_INFINITIVE_TAW,
   AFTER_PERFECT_IN_A,
   AFTER_TAW,
   HEAVY_SUFFIXES,
@@ -98,7 +99,10 @@ const IMPERFECT_IN_E: PersonHosts = {
 const IMPERATIVE: PersonHosts = {
   "2ms": [["full", "ـ", AFTER_IMPERATIVE]],
   "2fs": [["full", "ـ", WITH_I]],
-  "2mp": [["beforeSuffix", "ـ", WITH_U]],
+  "2mp": [
+    ["beforeSuffix", "ـ", WITH_U],
+    ["beforeSuffix", "ـܽܘܢ", WITH_A],
+  ],
   "2fp": [["beforeVowel", "ـ̈", WITH_A]],
 };
 
@@ -135,5 +139,5 @@ export const INFINITIVE_HOSTS: Partial<Record<Termination, SuffixHost[]>> = {
     ["beforeVowel", "ـ", AFTER_CONSONANT],
     ["truncated", "ـܳ", HEAVY_SUFFIXES],
   ],
-  u: [["full", "ـܬ", AFTER_TAW]],
+  u: [["full", "ـܬ", AFTER_INFINITIVE_TAW]],
 };
