@@ -1111,4 +1111,157 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     partOfSpeech: "adjective",
     absolute: "ܥܛܶܠ",
   },
+  {
+    lemma: "ܦܰܐܝܳܐ",
+    gloss: { en: "becoming, fair", ar: "بهيّ، لائق" },
+    partOfSpeech: "adjective",
+    absolute: "ܦܶܐܐ",
+  },
+  {
+    lemma: "ܚܰܣܝܳܐ",
+    gloss: { en: "saintly, bishop", ar: "بارّ، أسقف" },
+    partOfSpeech: "adjective",
+    absolute: "ܚܣܶܐ",
+  },
+  {
+    lemma: "ܡܳܪܽܘܕܳܐ",
+    gloss: { en: "rebellious", ar: "متمرّد" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܫܚܺܝܡܳܐ",
+    gloss: { en: "plain, ordinary", ar: "عاديّ، بسيط" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܡܳܪܳܢܳܝܳܐ",
+    gloss: { en: "of the Lord", ar: "ربّانيّ، سيّديّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܦܫܺܝܩܳܐ",
+    gloss: { en: "easy", ar: "سهل" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܕܠܺܝܠܳܐ",
+    gloss: { en: "few, easy", ar: "قليل، يسير" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܥܰܣܩܳܐ",
+    gloss: { en: "difficult", ar: "صعب" },
+    partOfSpeech: "adjective",
+    absolute: "ܥܣܶܩ",
+  },
+  {
+    lemma: "ܡܰܕܢܚܳܝܳܐ",
+    gloss: { en: "eastern", ar: "شرقيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܡܰܥܪܒܳܝܳܐ",
+    gloss: { en: "western", ar: "غربيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܓܰܪܒܝܳܝܳܐ",
+    gloss: { en: "northern", ar: "شماليّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܟܝܳܢܳܝܳܐ",
+    gloss: { en: "natural", ar: "طبيعيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܕܺܝܠܳܢܳܝܳܐ",
+    gloss: { en: "particular", ar: "خاصّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܛܳܠܽܘܡܳܐ",
+    gloss: { en: "oppressive, ungrateful", ar: "ظالم، جاحد" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܟܳܦܽܘܪܳܐ",
+    gloss: { en: "unbelieving", ar: "كافر" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܝܳܕܽܘܥܳܐ",
+    gloss: { en: "knowing", ar: "عارف" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܫܟܺܝܪܳܐ",
+    gloss: { en: "shameful", ar: "قبيح" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܚܰܬܺܝܬܳܐ",
+    gloss: { en: "exact", ar: "دقيق، مضبوط" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܨܢܺܝܥܳܐ",
+    gloss: { en: "cunning", ar: "ماكر" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܡܗܺܝܪܳܐ",
+    gloss: { en: "skilled", ar: "ماهر" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܗܕܺܝܪܳܐ",
+    gloss: { en: "splendid", ar: "بهيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܡܰܪܳܚܳܐ",
+    gloss: { en: "bold, insolent", ar: "جسور" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܥܽܘܪܠܳܐ",
+    gloss: { en: "uncircumcised", ar: "أغلف" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܥܳܠܡܳܝܳܐ",
+    gloss: { en: "worldly", ar: "دنيويّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܒܰܝܬܳܝܳܐ",
+    gloss: { en: "domestic", ar: "من أهل البيت" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܐܽܘܪܗܳܝܳܐ",
+    gloss: { en: "Edessan", ar: "رهاويّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܟܽܘܫܳܝܳܐ",
+    gloss: { en: "Cushite", ar: "كوشيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܡܽܘܐܳܒܳܝܳܐ",
+    gloss: { en: "Moabite", ar: "موآبيّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܐܰܕܽܘܡܳܝܳܐ",
+    gloss: { en: "Edomite", ar: "أدوميّ" },
+    partOfSpeech: "adjective",
+  },
+  {
+    lemma: "ܐܺܝܣܪܰܠܳܝܳܐ",
+    gloss: { en: "Israelite", ar: "إسرائيليّ" },
+    partOfSpeech: "adjective",
+  },
 ];

@@ -434,4 +434,59 @@ export const ADVERBS: ParticleEntry[] = [
     gloss: { en: "particularly", ar: "خاصّةً" },
     partOfSpeech: "adverb",
   },
+  {
+    lemma: "ܟܝܳܢܳܐܺܝܬ",
+    gloss: { en: "by nature", ar: "طبيعيًّا" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܡܰܠܝܳܐܺܝܬ",
+    gloss: { en: "fully", ar: "تمامًا" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܢܰܗܺܝܪܳܐܺܝܬ",
+    gloss: { en: "clearly", ar: "بوضوح" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܦܪܺܝܫܳܐܺܝܬ",
+    gloss: { en: "separately", ar: "على حِدة" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܦܫܺܝܩܳܐܺܝܬ",
+    gloss: { en: "easily", ar: "بسهولة" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܐܳܠܨܳܐܺܝܬ",
+    gloss: { en: "necessarily", ar: "بالضرورة" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܚܰܕܬܳܐܺܝܬ",
+    gloss: { en: "newly", ar: "حديثًا" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܩܛܺܝܪܳܐܺܝܬ",
+    gloss: { en: "by force", ar: "قسرًا" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܗܳܝܕܶܝܟ",
+    gloss: { en: "at that time", ar: "آنذاك" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܠܚܽܘܕ",
+    gloss: { en: "singly, only", ar: "وحده" },
+    partOfSpeech: "adverb",
+  },
+  {
+    lemma: "ܡܶܢܫܶܠ̱ܝ",
+    gloss: { en: "suddenly", ar: "بغتةً" },
+    partOfSpeech: "adverb",
+  },
 ];

@@ -101,6 +101,7 @@ export const NUMERALS: NumeralEntry[] = [
     frequency: 1,
     value: 11,
     feminine: "ܚܕܰܥܶܣܪܶܐ",
+    feminineSpellings: ["ܚܕܰܥܶܣܪ̈ܶܐ"],
   },
   {
     lemma: "ܬܪܶܥܣܰܪ",

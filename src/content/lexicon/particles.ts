@@ -160,13 +160,6 @@ export const PARTICLES: ParticleEntry[] = [
     frequency: 2,
   },
   {
-    lemma: "ܘܳܠܶܐ",
-    gloss: { en: "it is right, one must", ar: "ينبغي، يجب" },
-    partOfSpeech: "particle",
-    frequency: 2,
-    spellings: ["ܘܳܠܝܳܐ"],
-  },
-  {
     lemma: "ܥܰܕ",
     gloss: { en: "while, until", ar: "بينما، ريثما" },
     partOfSpeech: "conjunction",
@@ -221,6 +214,12 @@ export const PARTICLES: ParticleEntry[] = [
     frequency: 1,
   },
   {
+    lemma: "ܐܶܢܗܽܘ",
+    gloss: { en: "if it is so that", ar: "إنْ كان" },
+    partOfSpeech: "conjunction",
+    frequency: 1,
+  },
+  {
     lemma: "ܐܽܘܫܰܥܢܳܐ",
     gloss: { en: "hosanna", ar: "أوشعنا" },
     partOfSpeech: "particle",
@@ -241,7 +240,7 @@ export const PARTICLES: ParticleEntry[] = [
     partOfSpeech: "particle",
   },
   {
-    lemma: "ܟܺܐܡܰܬ",
+    lemma: "ܟܶܐܡܰܬ",
     gloss: { en: "that is to say", ar: "أي، أعني" },
     partOfSpeech: "particle",
   },
@@ -263,6 +262,21 @@ export const PARTICLES: ParticleEntry[] = [
   {
     lemma: "ܗܰܠܶܠܽܘܝܰܐ",
     gloss: { en: "hallelujah", ar: "هللويا" },
+    partOfSpeech: "particle",
+  },
+  {
+    lemma: "ܒܰܕ",
+    gloss: { en: "because", ar: "لأنّ، إذ" },
+    partOfSpeech: "conjunction",
+  },
+  {
+    lemma: "ܟܺܝܬ",
+    gloss: { en: "then, namely", ar: "إذن، أي" },
+    partOfSpeech: "particle",
+  },
+  {
+    lemma: "ܐܰܪܰܐ",
+    gloss: { en: "so, consequently", ar: "إذًا" },
     partOfSpeech: "particle",
   },
 ];

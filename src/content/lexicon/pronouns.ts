@@ -41,8 +41,8 @@ export const PRONOUNS: PronounEntry[] = [
       { parse: { person: "2fp" }, texts: ["ܐܰܢ̱ܬܶܝܢ"] },
       { parse: { enclitic: "2ms" }, texts: ["ܐܰܢ̱ܬ", "ܐ̱ܢ̱ܬ"] },
       { parse: { enclitic: "2fs" }, texts: ["ܐܰܢ̱ܬܝ", "ܐ̱ܢ̱ܬܝ"] },
-      { parse: { enclitic: "2mp" }, texts: ["ܐܰܢ̱ܬܽܘܢ", "ܐ̱ܢ̱ܬܽܘܢ"] },
-      { parse: { enclitic: "2fp" }, texts: ["ܐܰܢ̱ܬܶܝܢ", "ܐ̱ܢ̱ܬܶܝܢ"] },
+      { parse: { enclitic: "2mp" }, texts: ["ܐ̱ܢ̱ܬܽܘܢ", "ܐܰܢ̱ܬܽܘܢ"] },
+      { parse: { enclitic: "2fp" }, texts: ["ܐ̱ܢ̱ܬܶܝܢ", "ܐܰܢ̱ܬܶܝܢ"] },
     ],
   },
   {
@@ -168,6 +168,11 @@ export const PRONOUNS: PronounEntry[] = [
   {
     lemma: "ܦܠܳܢ",
     gloss: { en: "so-and-so", ar: "فلان" },
+    partOfSpeech: "pronoun",
+  },
+  {
+    lemma: "ܐܰܟܡܰܢ",
+    gloss: { en: "whoever, such a one", ar: "أيّ كان" },
     partOfSpeech: "pronoun",
   },
 ];

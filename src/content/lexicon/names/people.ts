@@ -424,4 +424,68 @@ export const PEOPLE_NAMES: NameEntry[] = [
     partOfSpeech: "name",
   },
   { lemma: "ܐܰܕܰܝ", gloss: { en: "Addai", ar: "أدّاي" }, partOfSpeech: "name" },
+  {
+    lemma: "ܝܽܘܪܒܥܰܡ",
+    gloss: { en: "Jeroboam", ar: "يربعام" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܪܚܰܒܥܰܡ",
+    gloss: { en: "Rehoboam", ar: "رحبعام" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܨܶܕܶܩܝܳܐ",
+    gloss: { en: "Zedekiah", ar: "صدقيّا" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܐܺܝܫܡܰܥܺܝܠ",
+    gloss: { en: "Ishmael", ar: "إسماعيل" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܢܒܽܘܟܰܕܢܳܨܰܪ",
+    gloss: { en: "Nebuchadnezzar", ar: "نبوخذنصّر" },
+    partOfSpeech: "name",
+  },
+  { lemma: "ܩܽܘܪܳܚ", gloss: { en: "Korah", ar: "قورح" }, partOfSpeech: "name" },
+  {
+    lemma: "ܝܽܘܫܺܝܳܐ",
+    gloss: { en: "Josiah", ar: "يوشيّا" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܐܺܝܙܒܶܠ",
+    gloss: { en: "Jezebel", ar: "إيزابل" },
+    partOfSpeech: "name",
+  },
+  { lemma: "ܬܰܪܰܚ", gloss: { en: "Terah", ar: "تارح" }, partOfSpeech: "name" },
+  {
+    lemma: "ܨܒܰܐܽܘܬ",
+    gloss: { en: "Sabaoth", ar: "الصباؤوت" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܥܰܡܰܢܽܘܐܝܺܠ",
+    gloss: { en: "Emmanuel", ar: "عمّانوئيل" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܐܰܠܶܟܣܰܢܕܪܳܘܣ",
+    gloss: { en: "Alexander", ar: "الإسكندر" },
+    partOfSpeech: "name",
+  },
+  { lemma: "ܐܰܒܓܰܪ", gloss: { en: "Abgar", ar: "أبجر" }, partOfSpeech: "name" },
+  { lemma: "ܟܽܘܪܶܫ", gloss: { en: "Cyrus", ar: "كورش" }, partOfSpeech: "name" },
+  {
+    lemma: "ܪܰܒܽܘܠܳܐ",
+    gloss: { en: "Rabbula", ar: "رابولا" },
+    partOfSpeech: "name",
+  },
+  {
+    lemma: "ܣܰܪܓܺܝܣ",
+    gloss: { en: "Sergius", ar: "سرجيس" },
+    partOfSpeech: "name",
+  },
 ];

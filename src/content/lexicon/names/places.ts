@@ -226,4 +226,24 @@ export const PLACES_NAMES: NameEntry[] = [
   },
   { lemma: "ܐܳܡܺܝܕ", gloss: { en: "Amida", ar: "آمد" }, partOfSpeech: "name" },
   { lemma: "ܗܶܢܕܽܘ", gloss: { en: "India", ar: "الهند" }, partOfSpeech: "name" },
+  { lemma: "ܐܰܕܽܘܡ", gloss: { en: "Edom", ar: "أدوم" }, partOfSpeech: "name" },
+  { lemma: "ܫܟܺܝܡ", gloss: { en: "Shechem", ar: "شكيم" }, partOfSpeech: "name" },
+  { lemma: "ܫܺܝܠܽܘ", gloss: { en: "Shiloh", ar: "شيلوه" }, partOfSpeech: "name" },
+  {
+    lemma: "ܟܰܪܡܠܳܐ",
+    gloss: { en: "Carmel", ar: "الكرمل" },
+    partOfSpeech: "name",
+  },
+  { lemma: "ܥܺܝܠܰܡ", gloss: { en: "Elam", ar: "عيلام" }, partOfSpeech: "name" },
+  {
+    lemma: "ܐܰܠܶܟܣܰܢܕܪܺܝܰܐ",
+    gloss: { en: "Alexandria", ar: "الإسكندريّة" },
+    partOfSpeech: "name",
+  },
+  { lemma: "ܚܠܰܒ", gloss: { en: "Aleppo", ar: "حلب" }, partOfSpeech: "name" },
+  {
+    lemma: "ܓܳܓܽܘܠܬܳܐ",
+    gloss: { en: "Golgotha", ar: "الجلجثة" },
+    partOfSpeech: "name",
+  },
 ];

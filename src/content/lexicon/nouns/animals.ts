@@ -333,4 +333,29 @@ export const ANIMALS_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
   },
+  {
+    lemma: "ܨܶܦܪܳܝܳܐ",
+    gloss: { en: "young goat", ar: "جدي، تيس" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܬܰܝܫܳܐ",
+    gloss: { en: "he-goat", ar: "تيس" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܓܽܘܪܝܳܐ",
+    gloss: { en: "cub", ar: "شبل" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    plurals: ["ܓܽܘܪ̈ܝܶܐ"],
+  },
+  {
+    lemma: "ܥܰܘܦܳܐ",
+    gloss: { en: "fowl", ar: "طيور" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
 ];

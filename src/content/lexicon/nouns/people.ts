@@ -504,12 +504,12 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     frequency: 1,
   },
   {
-    lemma: "ܗܺܓܡܽܘܢܳܐ",
+    lemma: "ܗܶܓܡܽܘܢܳܐ",
     gloss: { en: "governor", ar: "والٍ" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
-    spellings: ["ܗܺܝܓܡܽܘܢܳܐ", "ܗܶܓܡܽܘܢܳܐ"],
+    spellings: ["ܗܺܓܡܽܘܢܳܐ", "ܗܺܝܓܡܽܘܢܳܐ"],
   },
   {
     lemma: "ܓܰܝܳܪܳܐ",
@@ -838,5 +838,47 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     gloss: { en: "pregnant woman", ar: "حُبلى" },
     partOfSpeech: "noun",
     gender: "feminine",
+  },
+  {
+    lemma: "ܛܪܽܘܢܳܐ",
+    gloss: { en: "tyrant", ar: "طاغية" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܩܪܰܒܬܳܢܳܐ",
+    gloss: { en: "warrior", ar: "محارب" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܢܰܚܬܽܘܡܳܐ",
+    gloss: { en: "baker", ar: "خبّاز" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܓܳܫܽܘܫܳܐ",
+    gloss: { en: "spy", ar: "جاسوس" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܟܳܬܽܘܒܳܐ",
+    gloss: { en: "writer", ar: "كاتب، مؤلّف" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܫܳܡܽܘܥܳܐ",
+    gloss: { en: "hearer", ar: "سامع" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܪܳܕܽܘܦܳܐ",
+    gloss: { en: "persecutor", ar: "مضطهِد" },
+    partOfSpeech: "noun",
+    gender: "masculine",
   },
 ];

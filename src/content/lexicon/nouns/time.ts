@@ -82,6 +82,7 @@ export const TIME_NOUNS: NounEntry[] = [
     gender: "masculine",
     frequency: 1,
     absolute: "ܨܦܰܪ",
+    plurals: ["ܨܰܦܪ̈ܶܐ", "ܨܰܦܪ̈ܰܘܳܬܳܐ"],
   },
   {
     lemma: "ܪܰܡܫܳܐ",
@@ -193,5 +194,37 @@ export const TIME_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     absolute: null,
+  },
+  {
+    lemma: "ܥܪܽܘܒܬܳܐ",
+    gloss: { en: "Friday, eve", ar: "الجمعة" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+  },
+  {
+    lemma: "ܚܰܕܒܫܰܒܳܐ",
+    gloss: { en: "Sunday", ar: "الأحد" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    absolute: null,
+    plurals: [],
+  },
+  {
+    lemma: "ܫܳܒܽܘܥܳܐ",
+    gloss: { en: "week", ar: "أسبوع" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܬܰܘܠܶܕܬܳܐ",
+    gloss: { en: "generation, descent", ar: "ولادة، نسل" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+  },
+  {
+    lemma: "ܥܽܘܢܕܳܢܳܐ",
+    gloss: { en: "decease", ar: "وفاة" },
+    partOfSpeech: "noun",
+    gender: "masculine",
   },
 ];
