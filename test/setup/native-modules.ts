@@ -11,6 +11,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default
 );
 
+// Only the native module is replaced, so that the library's own event handling runs.
+jest.mock("react-native-webview/src/NativeRNCWebViewModule", () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
+
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));

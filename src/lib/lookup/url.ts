@@ -2,6 +2,7 @@ import type { LookupSource } from "@/lib/schemas/lookup-source";
 import { stripCombiningMarks } from "@/lib/syriac/characters";
 import { WORD_PLACEHOLDER } from "./template";
 
+const MARKED_LETTER_PATTERN = /\P{M}\p{M}*/gu;
 const HTTPS_SCHEME_PATTERN = /^https:/i;
 // A character that RFC 3986 does not allow, or a percent sign that starts no escape.
 const INVALID_CHARACTER_PATTERN =
@@ -32,9 +33,11 @@ export function buildLookupUrl(
   source: Pick<LookupSource, "keepVowels" | "maxLetterCount" | "urlTemplate">,
   word: string
 ): string {
+  const markedLetters = word.match(MARKED_LETTER_PATTERN) ?? [];
+  const markedQuery = markedLetters.slice(0, source.maxLetterCount).join("");
   const query = source.keepVowels
-    ? word
-    : stripCombiningMarks(word).slice(0, source.maxLetterCount);
+    ? markedQuery
+    : stripCombiningMarks(markedQuery);
   const url = source.urlTemplate
     .trim()
     .replace(HTTPS_SCHEME_PATTERN, "https:")

@@ -35,7 +35,7 @@ export const lookupSourceSchema = sourceFieldsSchema.extend({
   hidden: z.boolean(),
   order: z.int(),
   keepVowels: z.boolean().default(false),
-  /** Set for a site that searches by the first letters of an unvocalized word. */
+  /** Set for a site that searches by the first letters of a word. */
   maxLetterCount: z.int().positive().optional(),
 });
 

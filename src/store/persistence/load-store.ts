@@ -1,6 +1,14 @@
 import { createStore } from "jotai";
 import type { KeyValueStorage } from "@/services/storage";
+import {
+  attemptsCollection,
+  mistakesCollection,
+  sessionsCollection,
+} from "@/store/drills";
+import { grammarProgressCollection } from "@/store/grammar";
+import { entriesCollection } from "@/store/lookup-entries";
 import { settingsCollection } from "@/store/settings";
+import { sourcesCollection } from "@/store/sources";
 import {
   type PersistenceContext,
   persistCollection,
@@ -21,6 +29,12 @@ export async function loadStore(
   const context = { storage, store, onWriteError };
   const collections = await Promise.all([
     persistCollection(settingsCollection, context),
+    persistCollection(sourcesCollection, context),
+    persistCollection(entriesCollection, context),
+    persistCollection(attemptsCollection, context),
+    persistCollection(mistakesCollection, context),
+    persistCollection(sessionsCollection, context),
+    persistCollection(grammarProgressCollection, context),
   ]);
 
   return {

@@ -1,0 +1,4 @@
+export interface Connectivity {
+  /** Makes no request and never rejects. */
+  checkIsOffline(): Promise<boolean>;
+}
