@@ -11,6 +11,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { useThemeColor } from "@/hooks/use-theme-color";
 import { AboutScreen } from "@/screens/AboutScreen";
+import { DeckScreen } from "@/screens/DeckScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -47,6 +48,12 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen component={TabNavigator} name="Tabs" />
         <Stack.Screen getComponent={() => SettingsScreen} name="Settings" />
         <Stack.Screen getComponent={() => AboutScreen} name="About" />
+        <Stack.Screen
+          getComponent={() => DeckScreen}
+          name="Deck"
+          // iOS would otherwise take a swipe to the previous card for its back gesture.
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

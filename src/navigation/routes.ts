@@ -18,6 +18,10 @@ export type StackParamList = {
   Sources: undefined;
   /** Without `cardIndex`, the deck opens at the last card read. */
   Deck: { topicId: string; cardIndex?: number };
+  Question: { sessionId: string };
+  SessionResult: { sessionId: string };
+  Mistakes: undefined;
+  MistakeDetail: { questionId: string };
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

@@ -10,7 +10,7 @@ import { getSyriacFontStyle } from "./font-style";
 
 // Vowels and overhanging letters reach outside the fonts' declared metrics.
 const LINE_HEIGHT_RATIO = 2;
-const SIDE_PADDING_RATIO = 0.45;
+export const SIDE_PADDING_RATIO = 0.45;
 
 // <Text> swaps `left` and `right` in a right-to-left layout.
 const ALIGNMENT_CLASS_NAMES = {

@@ -1,5 +1,6 @@
 import { createStore } from "jotai";
 import type { KeyValueStorage } from "@/services/storage";
+import { draftCollection } from "@/store/draft";
 import {
   attemptsCollection,
   mistakesCollection,
@@ -29,6 +30,7 @@ export async function loadStore(
   const context = { storage, store, onWriteError };
   const collections = await Promise.all([
     persistCollection(settingsCollection, context),
+    persistCollection(draftCollection, context),
     persistCollection(sourcesCollection, context),
     persistCollection(entriesCollection, context),
     persistCollection(attemptsCollection, context),

@@ -1,0 +1,87 @@
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+import { SyriacText } from "@/components/syriac/SyriacText";
+import { LinkCard } from "@/components/ui/link-card";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { SectionHeading } from "@/components/ui/section-heading";
+import { Text } from "@/components/ui/text";
+import { Tile } from "@/components/ui/tile";
+import { getDrillTopics } from "@/content/course";
+import { useLocale } from "@/hooks/use-locale";
+import type { DrillTopic } from "@/lib/course/types";
+import { fitSyriacFontSize } from "@/lib/syriac/text-width";
+
+const EMBLEM_WIDTH = 44;
+const MAX_EMBLEM_FONT_SIZE = 22;
+
+function EmblemTile({ emblem }: { emblem: string }): ReactNode {
+  return (
+    <Tile>
+      <SyriacText
+        align="center"
+        allowFontScaling={false}
+        className="w-20 max-w-20"
+        fontSize={fitSyriacFontSize(
+          [emblem],
+          EMBLEM_WIDTH,
+          MAX_EMBLEM_FONT_SIZE
+        )}
+        tone="primary"
+      >
+        {emblem}
+      </SyriacText>
+    </Tile>
+  );
+}
+
+export interface TopicStatus {
+  completedCount: number;
+  /** Shown beside the progress bar. */
+  progressLabel?: string;
+  subtitle: string;
+  totalCount: number;
+}
+
+interface TopicListProps {
+  getTopicStatus: (topic: DrillTopic) => TopicStatus;
+  onTopicPress: (topicId: string) => void;
+}
+
+/** The course's topics in teaching order, under their group headings. */
+export function TopicList({
+  getTopicStatus,
+  onTopicPress,
+}: TopicListProps): ReactNode {
+  const topics = getDrillTopics(useLocale());
+
+  return topics.map((topic, index) => {
+    const { completedCount, progressLabel, subtitle, totalCount } =
+      getTopicStatus(topic);
+    const isFirstInGroup = topic.groupTitle !== topics[index - 1]?.groupTitle;
+    return (
+      <Fragment key={topic.id}>
+        {isFirstInGroup ? <SectionHeading title={topic.groupTitle} /> : null}
+        <LinkCard
+          onPress={() => onTopicPress(topic.id)}
+          subtitle={subtitle}
+          tile={<EmblemTile emblem={topic.emblem} />}
+          title={topic.title}
+        >
+          <View aria-hidden className="flex-row items-center gap-2.5 pt-2">
+            <ProgressBar
+              className="flex-1"
+              label={subtitle}
+              max={totalCount}
+              value={completedCount}
+            />
+            {progressLabel ? (
+              <Text className="text-xs" tone="muted">
+                {progressLabel}
+              </Text>
+            ) : null}
+          </View>
+        </LinkCard>
+      </Fragment>
+    );
+  });
+}
