@@ -1,3 +1,13 @@
 import type { Exception } from "./types";
 
-export const EXCEPTIONS: Exception[] = [];
+const HOLLOW_HEADWORD_REASON =
+  "Sedra files this hollow verb under its root with waw; the two-letter headword is another, geminate verb.";
+
+export const EXCEPTIONS: Exception[] = [
+  { lemma: "ܚܳܪ", reason: HOLLOW_HEADWORD_REASON },
+  { lemma: "ܚܳܒ", reason: HOLLOW_HEADWORD_REASON },
+  { lemma: "ܨܳܡ", reason: HOLLOW_HEADWORD_REASON },
+  { lemma: "ܫܳܚ", reason: HOLLOW_HEADWORD_REASON },
+  { lemma: "ܕܳܨ", reason: HOLLOW_HEADWORD_REASON },
+  { lemma: "ܚܳܛ", reason: HOLLOW_HEADWORD_REASON },
+];

@@ -188,6 +188,7 @@ export const COMMON_VERBS: VerbEntry[] = [
       peal: { en: "be left over, gain", ar: "فضَل، ربح" },
       aphel: { en: "benefit", ar: "نفع" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 2,
   },
   {
@@ -723,6 +724,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "flee", ar: "هرب" },
     stemGlosses: { aphel: { en: "put to flight", ar: "هزم" } },
+    irregularParts: { peal: { passiveParticiple: "ܥܰܪܺܝܩ" } },
     frequency: 2,
   },
   {
@@ -779,6 +781,7 @@ export const COMMON_VERBS: VerbEntry[] = [
       aphel: { en: "make heavy", ar: "أثقل" },
       ethpaal: { en: "be honored", ar: "أُكرم" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 2,
   },
   {
@@ -792,7 +795,7 @@ export const COMMON_VERBS: VerbEntry[] = [
       pael: { en: "join", ar: "ضمّ" },
       ethpaal: { en: "be joined", ar: "انضمّ" },
     },
-    irregularParts: { peal: { passiveParticiple: "ܢܰܩܺܝܦ" } },
+    irregularParts: { peal: { passiveParticiple: ["ܢܰܩܺܝܦ", "ܢܩܺܝܦ"] } },
     frequency: 2,
   },
   {
@@ -939,6 +942,7 @@ export const COMMON_VERBS: VerbEntry[] = [
       aphel: { en: "believe, affirm", ar: "صدّق، أكّد" },
       peal: { en: "be firm", ar: "ثبت" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 2,
   },
   {
@@ -1076,6 +1080,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpaal"],
     gloss: { en: "please, be beautiful", ar: "حسُن" },
     stemGlosses: { ethpaal: { en: "seek to please", ar: "تودّد" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 2,
   },
   {
@@ -1173,6 +1178,7 @@ export const COMMON_VERBS: VerbEntry[] = [
       ethpaal: { en: "be enlightened", ar: "استنار" },
       pael: { en: "enlighten, explain", ar: "نوّر، أوضح" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -1246,6 +1252,12 @@ export const COMMON_VERBS: VerbEntry[] = [
     stemGlosses: { aphel: { en: "weary", ar: "أتعب" } },
     irregularParts: {
       peal: { perfect: [{ full: "ܠܐܺܝ", beforeVowel: "ܠܶܐܝ" }, "ܠܐܳܐ"] },
+      aphel: {
+        perfect: { full: "ܐܰܠܐܺܝ", beforeVowel: "ܐܰܠܶܐܝ" },
+        imperfect: { full: "ܢܰܠܐܶܐ", beforeVowel: "ܢܰܠܶܐܝ" },
+        activeParticiple: { full: "ܡܰܠܐܶܐ", beforeVowel: "ܡܰܠܶܐܝ" },
+        passiveParticiple: { full: "ܡܰܠܐܰܝ", beforeVowel: "ܡܰܠܶܐܝ" },
+      },
     },
     frequency: 1,
   },

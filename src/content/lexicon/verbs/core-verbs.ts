@@ -281,6 +281,7 @@ export const CORE_VERBS: VerbEntry[] = [
       ethpaal: { en: "approach, be offered", ar: "اقترب، قُرِّب" },
       aphel: { en: "fight", ar: "حارب" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 3,
   },
   {
@@ -761,6 +762,7 @@ export const CORE_VERBS: VerbEntry[] = [
       peal: { en: "burn", ar: "اتّقد" },
       pael: { en: "cherish", ar: "احتضن" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 3,
   },
   {

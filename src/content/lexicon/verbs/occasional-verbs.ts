@@ -279,6 +279,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
       pael: { en: "humble", ar: "أذلّ" },
       peal: { en: "be low", ar: "انخفض" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -337,6 +338,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "be tedious", ar: "سئم" },
     stemGlosses: { aphel: { en: "be negligent", ar: "توانى" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -586,6 +588,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["peal", "pael"],
     gloss: { en: "lack, lose", ar: "نقص، خسر" },
     stemGlosses: { pael: { en: "deprive", ar: "خسّر" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -704,6 +707,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
       aphel: { en: "make dry", ar: "جفّف" },
       pael: { en: "make dry", ar: "جفّف" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -769,6 +773,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["aphel", "peal"],
     gloss: { en: "prolong, be patient", ar: "أطال، تأنّى" },
     stemGlosses: { peal: { en: "be long", ar: "طال" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -791,6 +796,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "grow rich", ar: "اغتنى" },
     stemGlosses: { aphel: { en: "make rich", ar: "أغنى" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 1,
   },
   {
@@ -1073,6 +1079,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
       ethpeel: { en: "be displeasing", ar: "استاء" },
       peal: { en: "be bad", ar: "ساء" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܙܡܰܪ",
@@ -1467,6 +1474,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["peal", "pael"],
     gloss: { en: "warm oneself", ar: "استدفأ" },
     stemGlosses: { pael: { en: "heat", ar: "سخّن" } },
+    irregularParts: { peal: { passiveParticiple: "ܫܰܚܺܝܢ" } },
   },
   {
     lemma: "ܫܠܰܛ",
@@ -1480,6 +1488,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
       pael: { en: "give authority", ar: "سلّط" },
       peal: { en: "have power", ar: "ساد" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܫܰܡܰܗ",
@@ -1715,6 +1724,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
       ethpaal: { en: "keep far", ar: "تباعد" },
       peal: { en: "be far", ar: "بعُد" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܪܬܐ",

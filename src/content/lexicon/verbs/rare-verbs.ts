@@ -429,6 +429,7 @@ export const RARE_VERBS: VerbEntry[] = [
       quadriliteral: { en: "embitter", ar: "مرمر" },
       peal: { en: "be bitter", ar: "صار مرًّا" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܢܳܦ",
@@ -589,7 +590,6 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܡܡ",
     stems: ["peal"],
     gloss: { en: "sweep", ar: "كنس" },
-    irregularParts: { peal: { passiveParticiple: "ܚܰܡܺܝܡ" } },
   },
   {
     lemma: "ܚܡܰܠ",
@@ -616,6 +616,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["ethpaal", "peal", "aphel"],
     gloss: { en: "be vehement", ar: "اشتدّ" },
     stemGlosses: { aphel: { en: "strengthen", ar: "شدّد" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܥܰܩܶܡ",
@@ -741,6 +742,7 @@ export const RARE_VERBS: VerbEntry[] = [
       ethpaal: { en: "be fortified", ar: "تحصّن" },
       pael: { en: "fortify", ar: "حصّن" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܚܪܰܩ",
@@ -983,6 +985,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["aphel", "peal"],
     gloss: { en: "do good", ar: "أحسن" },
     stemGlosses: { peal: { en: "be well", ar: "طاب" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܟܶܐܒ",
@@ -991,6 +994,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "ache", ar: "وجع" },
     stemGlosses: { aphel: { en: "hurt", ar: "أوجع" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܣܶܐܒ",
@@ -998,6 +1002,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܣܐܒ",
     stems: ["peal"],
     gloss: { en: "grow old", ar: "شاخ" },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܥܫܶܢ",
@@ -1009,6 +1014,7 @@ export const RARE_VERBS: VerbEntry[] = [
       pael: { en: "make strong", ar: "عزّز" },
       aphel: { en: "make strong", ar: "عزّز" },
     },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܛܰܡܰܐ",
@@ -1316,6 +1322,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["aphel", "peal", "ethpaal"],
     gloss: { en: "succeed", ar: "أفلح" },
     stemGlosses: { ethpaal: { en: "be diligent", ar: "نشط" } },
+    irregularParts: { peal: { passiveParticiple: "ܟܰܫܺܝܪ" } },
   },
   {
     lemma: "ܠܗܒ",
@@ -1441,6 +1448,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["ethpaal", "peal", "pael"],
     gloss: { en: "triumph", ar: "انتصر" },
     stemGlosses: { pael: { en: "make victorious", ar: "نصر" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܢܩܡ",
@@ -1538,6 +1546,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "grow old", ar: "عتُق" },
     stemGlosses: { aphel: { en: "make old", ar: "عتّق" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܦܓܰܥ",
@@ -1650,6 +1659,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["aphel", "peal"],
     gloss: { en: "lighten", ar: "خفّف" },
     stemGlosses: { peal: { en: "be light", ar: "خفّ" } },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܩܰܠܶܣ",
@@ -1832,6 +1842,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܬܩܦ",
     stems: ["peal"],
     gloss: { en: "grow severe", ar: "اشتدّ" },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܬܪܰܥ",
@@ -2102,8 +2113,9 @@ export const RARE_VERBS: VerbEntry[] = [
     gloss: { en: "set (of the sun)", ar: "غرب" },
   },
   {
-    lemma: "ܥܪܰܒ",
+    lemma: "ܥܪܶܒ",
     partOfSpeech: "verb",
+    homographIndex: 2,
     root: "ܥܪܒ",
     stems: ["peal"],
     gloss: { en: "stand surety, sift", ar: "كفل، غربل" },
@@ -2172,6 +2184,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܫܡܢ",
     stems: ["peal"],
     gloss: { en: "grow fat", ar: "سمن" },
+    irregularParts: { peal: { passiveParticiple: [] } },
   },
   {
     lemma: "ܐܘܐ",
@@ -2313,6 +2326,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "aphel"],
     gloss: { en: "abound", ar: "وفر" },
     stemGlosses: { aphel: { en: "make abundant", ar: "وفّر" } },
+    irregularParts: { peal: { passiveParticiple: "ܟܰܒܺܝܪ" } },
   },
   {
     lemma: "ܟܡܶܢ",
@@ -2329,6 +2343,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "pael"],
     gloss: { en: "be fat", ar: "دسم" },
     stemGlosses: { pael: { en: "anoint with oil", ar: "دهن" } },
+    irregularParts: { peal: { passiveParticiple: "ܕܰܗܺܝܢ" } },
   },
   {
     lemma: "ܫܛܰܚ",

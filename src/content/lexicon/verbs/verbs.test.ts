@@ -103,6 +103,16 @@ describe("sound rules", () => {
     expect(forms).toEqual([expected]);
   });
 
+  it("keeps a long vowel on a radical alaph", () => {
+    const forms = inflectVerb(getVerb("ܒܰܝܰܐ"), {
+      stem: "pael",
+      tense: "imperfect",
+      person: "3mp",
+    });
+
+    expect(forms).toEqual(["ܢܒܰܝܐܽܘܢ"]);
+  });
+
   it("lists the spelling without the assimilated taw as a variant", () => {
     const forms = inflectVerb(getVerb("ܛܫܳܐ"), {
       stem: "ethpaal",

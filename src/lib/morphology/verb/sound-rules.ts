@@ -3,6 +3,7 @@ import { addEnding } from "@/lib/morphology/nominal/stems";
 const FINAL_GUTTURAL_PATTERN = /[ܐܗܚܥܪ]$/;
 const FINAL_E_PATTERN = /\u0736(?=.$)/;
 const REDUCIBLE_VOWEL_PATTERN = /([\u0730-\u073D].*)[\u0730\u0736](.)$/;
+const LONG_VOWEL_BEFORE_ALAPH_PATTERN = /([\u073A\u073D])(ܐ)(?=[ܘܝ])/;
 const SILENT_LAMADH = "ܠ\u0331";
 const VOWEL_ON_SILENT_LAMADH_PATTERN = /(ܠ\u0331)(\u0308?[\u0730-\u073D])/;
 
@@ -54,13 +55,16 @@ export function omitEthTaw(form: string): string {
   return form.slice(0, ETH_TAW_INDEX) + form.slice(ETH_TAW_INDEX + 1);
 }
 
-/**
- * Writes `base` in place of the tatweel that `ending` starts with. The vowel
- * after a silent lamadh is written on the letter before it: ܐܳܙܳܠ̱ܐ.
- */
+/** Writes `base` in place of the tatweel that `ending` starts with. */
 export function joinEnding(base: string, ending: string): string {
   const form = addEnding(base, ending);
-  return base.endsWith(SILENT_LAMADH)
-    ? form.replace(VOWEL_ON_SILENT_LAMADH_PATTERN, "$2$1")
-    : form;
+  // The vowel after a silent lamadh is written on the letter before it: ܐܳܙܳܠ̱ܐ.
+  if (base.endsWith(SILENT_LAMADH)) {
+    return form.replace(VOWEL_ON_SILENT_LAMADH_PATTERN, "$2$1");
+  }
+  // A radical alaph keeps a vowel that is spelled with waw or yudh: ܡܒܰܝܐܺܝܢ.
+  if (base.endsWith("ܐ")) {
+    return form.replace(LONG_VOWEL_BEFORE_ALAPH_PATTERN, "$2$1");
+  }
+  return form;
 }
