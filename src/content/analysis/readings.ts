@@ -1,0 +1,51 @@
+import type { Locale, LocalizedText } from "@/lib/locale";
+import type { WordForm } from "@/lib/morphology/entry";
+import { getStemGloss } from "@/lib/morphology/verb/gloss";
+import { analyzeWord } from "./analyze-word";
+import { buildLabels, type ReadingLabel } from "./labels";
+
+export interface WordReading {
+  /** For a verb, the meaning of the reading's stem. */
+  gloss: string;
+  labels: ReadingLabel[];
+  lemma: string;
+  vocalizedForm: string;
+}
+
+const MAX_CACHED_GLOSS_COUNT = 1000;
+
+const uniqueGlossCache = new Map<string, LocalizedText | null>();
+
+export function getFormGloss({ entry, parse }: WordForm): LocalizedText {
+  return entry.partOfSpeech === "verb" && parse.stem
+    ? getStemGloss(entry, parse.stem)
+    : entry.gloss;
+}
+
+/** Every reading of `word` in the words of `locale`, likeliest first. */
+export function describeReadings(word: string, locale: Locale): WordReading[] {
+  return analyzeWord(word).map((form) => ({
+    lemma: form.entry.lemma,
+    vocalizedForm: form.text,
+    gloss: getFormGloss(form)[locale],
+    labels: buildLabels(form, locale),
+  }));
+}
+
+function computeUniqueGloss(word: string): LocalizedText | null {
+  const [likeliest, ...others] = analyzeWord(word);
+  return likeliest && others.every(({ entry }) => entry === likeliest.entry)
+    ? getFormGloss(likeliest)
+    : null;
+}
+
+/** The gloss of `word` if all its readings have one dictionary form. Cached, for list rows. */
+export function findUniqueGloss(word: string, locale: Locale): string | null {
+  if (!uniqueGlossCache.has(word)) {
+    if (uniqueGlossCache.size >= MAX_CACHED_GLOSS_COUNT) {
+      uniqueGlossCache.clear();
+    }
+    uniqueGlossCache.set(word, computeUniqueGloss(word));
+  }
+  return uniqueGlossCache.get(word)?.[locale] ?? null;
+}
