@@ -1,7 +1,12 @@
+import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
 import type { Session } from "@/lib/schemas/drills";
 import { sessionsAtom } from "@/store/drills";
-import { useFocusedAtomValue } from "./use-focused-atom-value";
 
 export function useSession(sessionId: string): Session | undefined {
-  return useFocusedAtomValue(sessionsAtom).find(({ id }) => id === sessionId);
+  const sessionAtom = useMemo(
+    () => atom((get) => get(sessionsAtom).find(({ id }) => id === sessionId)),
+    [sessionId]
+  );
+  return useAtomValue(sessionAtom);
 }

@@ -12,7 +12,14 @@ import { useTextDirection } from "@/hooks/use-text-direction";
 import { useThemeColor } from "@/hooks/use-theme-color";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { DeckScreen } from "@/screens/DeckScreen";
+import { LexiconScreen } from "@/screens/LexiconScreen";
+import { MistakeDetailScreen } from "@/screens/MistakeDetailScreen";
+import { MistakesScreen } from "@/screens/MistakesScreen";
+import { QuestionScreen } from "@/screens/QuestionScreen";
+import { SessionResultScreen } from "@/screens/SessionResultScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
+import { SourceFormScreen } from "@/screens/SourceFormScreen";
+import { SourcesScreen } from "@/screens/SourcesScreen";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -48,11 +55,24 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen component={TabNavigator} name="Tabs" />
         <Stack.Screen getComponent={() => SettingsScreen} name="Settings" />
         <Stack.Screen getComponent={() => AboutScreen} name="About" />
+        <Stack.Screen getComponent={() => LexiconScreen} name="Lexicon" />
+        <Stack.Screen getComponent={() => SourcesScreen} name="Sources" />
+        <Stack.Screen getComponent={() => SourceFormScreen} name="SourceForm" />
         <Stack.Screen
           getComponent={() => DeckScreen}
           name="Deck"
           // iOS would otherwise take a swipe to the previous card for its back gesture.
           options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen getComponent={() => QuestionScreen} name="Question" />
+        <Stack.Screen
+          getComponent={() => SessionResultScreen}
+          name="SessionResult"
+        />
+        <Stack.Screen getComponent={() => MistakesScreen} name="Mistakes" />
+        <Stack.Screen
+          getComponent={() => MistakeDetailScreen}
+          name="MistakeDetail"
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { ScrollView } from "react-native";
 import { LayoutSwitch } from "@/components/keyboard/LayoutSwitch";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { ResetProgressRow } from "@/components/settings/ResetProgressRow";
 import { SettingCard } from "@/components/settings/SettingCard";
 import { ScriptSwitch } from "@/components/syriac/ScriptSwitch";
 import { SyriacText } from "@/components/syriac/SyriacText";
@@ -17,6 +18,7 @@ import { IconTile } from "@/components/ui/tile";
 import { SYRIAC_APP_NAME } from "@/content/identity";
 import type { Locale } from "@/lib/locale";
 import type { StackScreenProps } from "@/navigation/routes";
+import { setDefaultLayoutAtom } from "@/store/draft";
 import {
   defaultLayoutAtom,
   localeAtom,
@@ -38,6 +40,7 @@ export function SettingsScreen({
   const showTranslit = useAtomValue(showTranslitAtom);
   const locale = useAtomValue(localeAtom);
   const updateSettings = useSetAtom(updateSettingsAtom);
+  const setDefaultLayout = useSetAtom(setDefaultLayoutAtom);
 
   return (
     <Screen>
@@ -57,10 +60,7 @@ export function SettingsScreen({
           <ScriptSwitch />
         </SettingCard>
         <SettingCard title={t`Default keyboard layout`}>
-          <LayoutSwitch
-            onChange={(layoutId) => updateSettings({ defaultLayout: layoutId })}
-            value={defaultLayout}
-          />
+          <LayoutSwitch onChange={setDefaultLayout} value={defaultLayout} />
         </SettingCard>
         <Card className="p-3.5">
           <SwitchRow
@@ -78,6 +78,7 @@ export function SettingsScreen({
           tile={<IconTile icon="library-outline" />}
           title={t`Manage sources`}
         />
+        <ResetProgressRow />
 
         <SectionHeading title={t`App`} />
         <SettingCard title={t`Interface language`}>

@@ -1,6 +1,5 @@
 import { atom } from "jotai";
-import { getQuestionIds, hasQuestion } from "@/content/course";
-import { TOPICS } from "@/content/topics";
+import { hasQuestion } from "@/content/course";
 import type { Question } from "@/lib/course/types";
 import { recordAttempt } from "@/lib/drills/attempts";
 import {
@@ -9,7 +8,7 @@ import {
   setMistakeStatus,
   sortMistakes,
 } from "@/lib/drills/mistakes";
-import { countTopicProgress } from "@/lib/drills/results";
+import { collectDrillProgress } from "@/lib/drills/progress";
 import {
   addSession,
   createSession,
@@ -68,12 +67,8 @@ export const openMistakeCountAtom = atom(
     }).length
 );
 
-export const progressByTopicAtom = atom((get) =>
-  countTopicProgress(
-    new Map(TOPICS.map(({ id }) => [id, getQuestionIds(id)])),
-    get(attemptsAtom),
-    get(storedMistakesAtom)
-  )
+export const drillProgressAtom = atom((get) =>
+  collectDrillProgress(get(attemptsAtom), get(storedMistakesAtom))
 );
 
 export const resumableSessionAtom = atom((get) =>

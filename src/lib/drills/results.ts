@@ -1,4 +1,4 @@
-import type { Attempt, Mistake, Session } from "@/lib/schemas/drills";
+import type { Session } from "@/lib/schemas/drills";
 
 const GOOD_SCORE_RATIO = 0.7;
 
@@ -11,14 +11,6 @@ export interface SessionScore {
   answeredCount: number;
   correctCount: number;
   wrongAnswers: WrongAnswer[];
-}
-
-export interface TopicProgress {
-  /** Distinct questions attempted. */
-  answeredCount: number;
-  /** Mistakes with status `mastered`. */
-  masteredCount: number;
-  questionCount: number;
 }
 
 /** `getCorrectIndex` returns undefined for a question that no longer exists, which is not counted. */
@@ -54,28 +46,4 @@ export function gradeScore({
     return "perfect";
   }
   return correctCount / answeredCount >= GOOD_SCORE_RATIO ? "good" : "low";
-}
-
-/** Maps each topic id of `questionIdsByTopic` to its counts. Other question ids are not counted. */
-export function countTopicProgress(
-  questionIdsByTopic: Map<string, string[]>,
-  attempts: Attempt[],
-  mistakes: Mistake[]
-): Map<string, TopicProgress> {
-  const answeredIds = new Set(attempts.map(({ questionId }) => questionId));
-  const masteredIds = new Set(
-    mistakes
-      .filter(({ status }) => status === "mastered")
-      .map(({ questionId }) => questionId)
-  );
-
-  const progressByTopic = new Map<string, TopicProgress>();
-  for (const [topicId, questionIds] of questionIdsByTopic) {
-    progressByTopic.set(topicId, {
-      answeredCount: questionIds.filter((id) => answeredIds.has(id)).length,
-      masteredCount: questionIds.filter((id) => masteredIds.has(id)).length,
-      questionCount: questionIds.length,
-    });
-  }
-  return progressByTopic;
 }

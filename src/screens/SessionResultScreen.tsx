@@ -1,0 +1,59 @@
+import { useLingui } from "@lingui/react/macro";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ScoreSummary } from "@/components/drills/ScoreSummary";
+import { WrongAnswerRow } from "@/components/drills/WrongAnswerRow";
+import { Screen } from "@/components/layout/Screen";
+import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
+import { Button } from "@/components/ui/button";
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
+import { getQuestion } from "@/content/course";
+import { useLocale } from "@/hooks/use-locale";
+import { useSession } from "@/hooks/use-session";
+import { useTopicTitle } from "@/hooks/use-topic-title";
+import { scoreSession } from "@/lib/drills/results";
+import type { StackScreenProps } from "@/navigation/routes";
+
+export function SessionResultScreen({
+  navigation,
+  route,
+}: StackScreenProps<"SessionResult">): ReactNode {
+  const { t } = useLingui();
+  const locale = useLocale();
+  const session = useSession(route.params.sessionId);
+  const topicTitle = useTopicTitle(session?.questionIds ?? []);
+
+  if (!session) {
+    return <UnavailableScreen title={t`Drills`} />;
+  }
+  const score = scoreSession(
+    session,
+    (questionId) => getQuestion(questionId, locale)?.correctIndex
+  );
+  const summary = <ScoreSummary score={score} topicTitle={topicTitle} />;
+
+  return (
+    <Screen>
+      <DoubleTapGuard className="flex-1">
+        {score.wrongAnswers.length === 0 ? (
+          <View className="flex-1 justify-center">{summary}</View>
+        ) : (
+          <FlashList
+            data={score.wrongAnswers}
+            ListHeaderComponent={summary}
+            renderItem={({ item }) => <WrongAnswerRow {...item} />}
+          />
+        )}
+        <View className="gap-2 px-4 py-3">
+          <Button
+            label={t`Review mistakes`}
+            onPress={() => navigation.popTo("Mistakes")}
+            variant="outline"
+          />
+          <Button label={t`Done`} onPress={navigation.goBack} />
+        </View>
+      </DoubleTapGuard>
+    </Screen>
+  );
+}
