@@ -15,7 +15,10 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
   About: undefined;
+  Lexicon: { entryId: string; word: string; sourceId: string };
   Sources: undefined;
+  /** Without `sourceId`, the form adds a source. */
+  SourceForm: { sourceId: string } | undefined;
   /** Without `cardIndex`, the deck opens at the last card read. */
   Deck: { topicId: string; cardIndex?: number };
   Question: { sessionId: string };

@@ -1,0 +1,81 @@
+import { useLingui } from "@lingui/react/macro";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useAtomValue } from "jotai";
+import { memo, type ReactNode, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { favoriteIdsAtom, historyIdsAtom } from "@/store/lookup-entries";
+import { EntryRow } from "./EntryRow";
+
+type ListName = "history" | "favorites";
+
+interface EntryListsProps {
+  /** Called when the user chooses a list or starts to scroll it. */
+  onInteraction: () => void;
+}
+
+/** The History and Favorites sub-tabs. */
+export const EntryLists = memo(function EntryLists({
+  onInteraction,
+}: EntryListsProps): ReactNode {
+  const { t } = useLingui();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [listName, setListName] = useState<ListName>("history");
+  const isFavorites = listName === "favorites";
+  const entryIds = useAtomValue(isFavorites ? favoriteIdsAtom : historyIdsAtom);
+
+  useScrollToTop(listRef);
+
+  function selectList(selectedName: ListName): void {
+    setListName(selectedName);
+    onInteraction();
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-2.5">
+        <SegmentedControl
+          label={t`Saved words`}
+          onChange={selectList}
+          segments={[
+            { value: "history", label: t`History` },
+            { value: "favorites", label: t`Favorites` },
+          ]}
+          value={listName}
+        />
+      </View>
+      {entryIds.length === 0 ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow"
+          keyboardShouldPersistTaps="always"
+        >
+          <EmptyState
+            icon={isFavorites ? "star-outline" : "time-outline"}
+            message={
+              isFavorites
+                ? t`Star a word to keep it here.`
+                : t`No lookups yet — type a word above.`
+            }
+          />
+        </ScrollView>
+      ) : (
+        <FlashList
+          data={entryIds}
+          key={listName}
+          keyboardShouldPersistTaps="always"
+          keyExtractor={(entryId) => entryId}
+          // A new entry at the top must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          onScrollBeginDrag={onInteraction}
+          ref={listRef}
+          renderItem={({ item }) => (
+            <EntryRow entryId={item} isInFavoritesList={isFavorites} />
+          )}
+        />
+      )}
+    </>
+  );
+});

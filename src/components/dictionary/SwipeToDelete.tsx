@@ -1,0 +1,71 @@
+import { useLingui } from "@lingui/react/macro";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { DirectionScope } from "@/components/ui/direction-scope";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useTextDirection } from "@/hooks/use-text-direction";
+
+const DELETE_THRESHOLD = 96;
+
+interface SwipeToDeleteProps {
+  children: ReactNode;
+  /** Changes when the list recycles the row for another item. */
+  itemId: string;
+  onDelete: () => void;
+}
+
+/** Calls `onDelete` when `children` are swiped toward the start edge. */
+export function SwipeToDelete({
+  itemId,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactNode {
+  const { t } = useLingui();
+  const direction = useTextDirection();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const previousItemIdRef = useRef(itemId);
+
+  useLayoutEffect(() => {
+    if (previousItemIdRef.current !== itemId) {
+      previousItemIdRef.current = itemId;
+      swipeableRef.current?.reset();
+    }
+  }, [itemId]);
+
+  function handleOpen(): void {
+    onDelete();
+    // The list may reuse this row for the same item after Undo.
+    swipeableRef.current?.close();
+  }
+
+  function renderAction(): ReactNode {
+    return (
+      <DirectionScope aria-hidden className="flex-1" direction={direction}>
+        <View className="flex-1 flex-row items-center justify-end gap-2 rounded-card bg-destructive px-4">
+          <Text tone="onPrimary" variant="label">{t`Delete`}</Text>
+          <Icon color="primary-foreground" name="trash-outline" />
+        </View>
+      </DirectionScope>
+    );
+  }
+
+  // Swipeable measures its actions in the direction that the app started with.
+  return (
+    <DirectionScope className="px-4 pb-2.5" direction="ltr">
+      <Swipeable
+        leftThreshold={DELETE_THRESHOLD}
+        onSwipeableOpen={handleOpen}
+        ref={swipeableRef}
+        renderLeftActions={direction === "rtl" ? renderAction : undefined}
+        renderRightActions={direction === "ltr" ? renderAction : undefined}
+        rightThreshold={DELETE_THRESHOLD}
+      >
+        <DirectionScope direction={direction}>{children}</DirectionScope>
+      </Swipeable>
+    </DirectionScope>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RichText } from "@/components/syriac/RichText";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { getHost } from "@/lib/lookup/template";
+import type { LookupSource } from "@/lib/schemas/lookup-source";
+
+interface SourceRadioProps {
+  /** Rendered at the end of the row. */
+  children?: ReactNode;
+  /** The accessibility hint. */
+  hint?: string;
+  isChecked: boolean;
+  onPress: () => void;
+  source: LookupSource;
+}
+
+export function SourceRadio({
+  source,
+  isChecked,
+  hint,
+  onPress,
+  children,
+}: SourceRadioProps): ReactNode {
+  return (
+    <Touchable
+      accessibilityHint={hint}
+      aria-checked={isChecked}
+      aria-label={source.name}
+      className="flex-row items-center gap-3 px-3.5 py-3"
+      onPress={onPress}
+      role="radio"
+    >
+      <Icon
+        color={isChecked ? "primary" : "muted-foreground"}
+        name={isChecked ? "radio-button-on" : "radio-button-off"}
+        size={24}
+      />
+      <View className="flex-1">
+        <RichText tone={source.hidden ? "muted" : "default"} variant="label">
+          {source.name}
+        </RichText>
+        <Text numberOfLines={1} tone="muted" variant="caption">
+          {getHost(source.urlTemplate)}
+        </Text>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
