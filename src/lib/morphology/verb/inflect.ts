@@ -30,7 +30,7 @@ function attachSuffix(
   const forms: string[] = [];
   for (const [baseName, ending, suffixes] of hosts) {
     for (const suffixText of suffixes[suffix] ?? []) {
-      forms.push(joinEnding(joinEnding(bases[baseName], ending), suffixText));
+      forms.push(joinEnding(bases[baseName], joinEnding(ending, suffixText)));
     }
   }
   return forms;
