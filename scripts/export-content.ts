@@ -4,7 +4,9 @@ import {
   getQuestion,
   getQuestionIds,
 } from "@/content/course";
+import { getLayout } from "@/content/layouts/layouts";
 import { LOCALES } from "@/lib/locale";
+import { LAYOUT_IDS } from "@/lib/schemas/settings";
 
 const [localeArgument = "en"] = process.argv.slice(2);
 const locale = LOCALES.find((candidate) => candidate === localeArgument);
@@ -12,6 +14,7 @@ const locale = LOCALES.find((candidate) => candidate === localeArgument);
 if (locale) {
   const drillTopics = getDrillTopics(locale);
   const content = {
+    layouts: LAYOUT_IDS.map(getLayout),
     drillTopics,
     questions: drillTopics
       .flatMap((topic) => getQuestionIds(topic.id))

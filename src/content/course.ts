@@ -3,6 +3,7 @@ import type {
   TopicDefinition,
 } from "@/lib/course/definitions";
 import {
+  computeCorrectIndex,
   createQuestionId,
   getCardIndex,
   parseTopicId,
@@ -72,6 +73,11 @@ export function getQuestionIds(topicId: string): string[] {
 export function hasQuestion(questionId: string): boolean {
   const topic = findTopic(parseTopicId(questionId));
   return topic !== undefined && getDefinitionsById(topic).has(questionId);
+}
+
+/** Builds no question. */
+export function getCorrectIndex(questionId: string): number | undefined {
+  return hasQuestion(questionId) ? computeCorrectIndex(questionId) : undefined;
 }
 
 export function getQuestion(

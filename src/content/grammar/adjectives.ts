@@ -2,9 +2,8 @@ import {
   COMPARISON_ROWS,
   GENITIVE_ROWS,
   getAdjective,
-  listAnticipationRows,
-  listAttributiveRows,
-  listPredicateRows,
+  listPhraseRows,
+  RULERS,
 } from "@/content/paradigms/adjectives";
 import { AGREEMENTS, describeFeatures } from "@/content/paradigms/agreement";
 import { EXAMPLE_HEADINGS, HEADINGS } from "@/content/paradigms/headings";
@@ -19,8 +18,8 @@ export const ADJECTIVE_CARDS: CardDefinition[] = [
     title: { en: "Adjective endings", ar: "نهايات الصفة" },
     build: () => ({
       body: {
-        en: "An adjective takes the regular endings of the noun, in both genders. Here is “good”. You need two states, the emphatic and the absolute; the construct is much rarer.",
-        ar: "تأخذ الصفة نهايات الاسم القياسية في التذكير والتأنيث. وهذه صيغ كلمة «صالح». تحتاج منها إلى حالتَي الإطلاق والجزم، أما حالة الإضافة فأقل ورودًا بكثير.",
+        en: "An adjective takes the regular endings of the noun, in both genders. Here is “good”. You need two states, the emphatic and the absolute; the construct is much rarer.\n\nThe masculine plural in *-in* is usually written without seyame.",
+        ar: "تأخذ الصفة نهايات الاسم القياسية في التذكير والتأنيث. وهذه صيغ كلمة «صالح». تحتاج منها إلى حالتَي الإطلاق والجزم، أما حالة الإضافة فأقل ورودًا بكثير.\n\nويُكتب جمع المذكر في حالة الجزم بلا سيامي عادةً.",
       },
       table: {
         headings: [
@@ -53,7 +52,10 @@ export const ADJECTIVE_CARDS: CardDefinition[] = [
           en: prose`An adjective that describes a noun comes after it, and agrees with it in gender, number and state.\n\nIt follows the noun’s real gender, whatever the ending: ${goodEarth} “good earth”.`,
           ar: prose`يأتي النعت بعد المنعوت ويطابقه في الجنس والعدد والحالة. وجمع غير العاقل يُنعت بالجمع، بخلاف العربية.\n\nوالعبرة بجنس الاسم لا بنهايته: ${goodEarth} «الأرض الصالحة».`,
         },
-        table: buildParadigmTable(listAttributiveRows(), EXAMPLE_HEADINGS),
+        table: buildParadigmTable(
+          listPhraseRows("attributive", RULERS),
+          EXAMPLE_HEADINGS
+        ),
       };
     },
   },
@@ -65,7 +67,10 @@ export const ADJECTIVE_CARDS: CardDefinition[] = [
         en: "To make a statement, put the adjective in the absolute state. It still agrees with its subject in gender and number.\n\nIt often comes first, followed by the enclitic pronoun for “is” or “are”.",
         ar: "إذا وقعت الصفة خبرًا جاءت في حالة الجزم، كما يأتي الخبر نكرةً في العربية. وتطابق المبتدأ في الجنس والعدد.\n\nوكثيرًا ما تتقدّم على المبتدأ، ويليها الضمير الرابط.",
       },
-      table: buildParadigmTable(listPredicateRows(), EXAMPLE_HEADINGS),
+      table: buildParadigmTable(
+        listPhraseRows("predicate", RULERS),
+        EXAMPLE_HEADINGS
+      ),
     }),
   },
   {
@@ -101,7 +106,10 @@ export const ADJECTIVE_CARDS: CardDefinition[] = [
         en: "When the owner is someone definite, the first noun often takes the suffix “his”, “her” or “their” as well. The suffix agrees with the owner, who follows with dalath. Leave it out when you translate.",
         ar: "إذا كان المضاف إليه معرفةً فكثيرًا ما يتصل بالمضاف ضمير يعود عليه ويطابقه، ثم يأتي المضاف إليه مسبوقًا بالدال. وهذا كقول أهل الشام «بيته للملك». ولا يُترجم هذا الضمير.",
       },
-      table: buildParadigmTable(listAnticipationRows(), EXAMPLE_HEADINGS),
+      table: buildParadigmTable(
+        listPhraseRows("anticipation", RULERS),
+        EXAMPLE_HEADINGS
+      ),
     }),
   },
 ];

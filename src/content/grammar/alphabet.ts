@@ -146,8 +146,8 @@ export const ALPHABET_CARDS: CardDefinition[] = [
     title: { en: "At the end of a word", ar: "في آخر الكلمة" },
     build: () => ({
       body: {
-        en: "Kaph, mim and nun change most at the end of a word, where each has a stroke that drops below the line. In Serto, lamadh and ʿe also gain a closing stroke.",
-        ar: "أكثر الحروف تغيّرًا في آخر الكلمة «كوف» و«ميم» و«نون»، إذ ينزل من كل منها ذيل تحت السطر. وفي السرطو يُزاد على «لومذ» و«عي» أيضًا خط يختمهما.",
+        en: "Kaph, mim and nun change most at the end of a word, where each has a stroke that drops below the line. They have that stroke when they stand alone, too. In Serto, lamadh and ʿe also gain a closing stroke.",
+        ar: "أكثر الحروف تغيّرًا في آخر الكلمة «كوف» و«ميم» و«نون»، إذ ينزل من كل منها ذيل تحت السطر، وكذلك إذا كُتبت منفردة. وفي السرطو يُزاد على «لومذ» و«عي» أيضًا خط يختمهما.",
       },
       table: {
         headings: [
@@ -170,8 +170,8 @@ export const ALPHABET_CARDS: CardDefinition[] = [
     title: { en: "Look-alikes", ar: "الحروف المتشابهة" },
     build: () => ({
       body: {
-        en: "Dalath has its dot below, and rish above. Beth is wider than kaph. Lamadh is taller than ʿe. Inside a word, nun is taller than yudh. Qoph joins the next letter, and waw never does.",
-        ar: "نقطة «دولث» تحته ونقطة «ريش» فوقه. و«بيث» أعرض من «كوف»، و«لومذ» أطول من «عي». وفي وسط الكلمة يكون «نون» أطول من «يوذ». ويتصل «قوف» بما بعده، بخلاف «واو».",
+        en: "Dalath has its dot below, and rish above. Lamadh is taller than ʿe. Inside a word, kaph is rounder than beth, and nun is taller than yudh. Qoph joins the next letter, and waw never does.",
+        ar: "نقطة «دولث» تحته ونقطة «ريش» فوقه. و«لومذ» أطول من «عي». وفي وسط الكلمة يكون «كوف» أكثر استدارة من «بيث»، و«نون» أطول من «يوذ». ويتصل «قوف» بما بعده، بخلاف «واو».",
       },
       table: {
         headings: [
@@ -184,7 +184,7 @@ export const ALPHABET_CARDS: CardDefinition[] = [
             pair.map((letter) => letter.name),
             { en: ", ", ar: "، " }
           ),
-          ...pair.map((letter) => letter.character),
+          ...pair.map(getMedialShape),
         ]),
       },
     }),
@@ -194,8 +194,8 @@ export const ALPHABET_CARDS: CardDefinition[] = [
     title: { en: "Reading the transliteration", ar: "قراءة النقل اللاتيني" },
     build: () => ({
       body: {
-        en: "Examples carry the transliteration that scholars use. The sign *ʾ* is alaph and *ʿ* is ʿe; *ā* and *ē* are long vowels. A letter in parentheses is written but not pronounced.\n\nIt follows the older pronunciation. Western readers say *o* for *ā*, as in *malko* and *šlomo*, and *u* for *o*. They also pronounce a doubled consonant as a single one.",
-        ar: "تحت الأمثلة نقلٌ بالحروف اللاتينية على طريقة الباحثين: الرمز *ʾ* للهمزة، و*ʿ* للعين، و*š* للشين، و*ā* و*ē* حركتان طويلتان. والحرف بين قوسين يُكتب ولا يُلفظ.\n\nيتبع هذا النقل اللفظ الأقدم. أما الغربيون فيلفظون *ā* ضمةً مفخّمة، فيقولون *malko* و*šlomo*، ويلفظون *o* ضمةً خالصة، ولا يشدّدون الحروف.",
+        en: "Examples carry the transliteration that scholars use. The sign *ʾ* is alaph and *ʿ* is ʿe; *ā* and *ē* are long vowels. A letter in parentheses is written but not pronounced, and a doubled consonant is written once in Syriac.\n\nIt follows the older pronunciation. Western readers say *o* for *ā*, as in *malko* and *šlomo*, and *u* for *o*. They also pronounce a doubled consonant as a single one.",
+        ar: "تحت الأمثلة نقلٌ بالحروف اللاتينية على طريقة الباحثين: الرمز *ʾ* للهمزة، و*ʿ* للعين، و*š* للشين، و*ā* و*ē* حركتان طويلتان. والحرف بين قوسين يُكتب ولا يُلفظ، والحرف المكرّر مشدّد.\n\nيتبع هذا النقل اللفظ الأقدم. أما الغربيون فيلفظون *ā* ضمةً مفخّمة، فيقولون *malko* و*šlomo*، ويلفظون *o* ضمةً خالصة، ولا يشدّدون الحروف.",
       },
       table: {
         headings: EXAMPLE_HEADINGS,

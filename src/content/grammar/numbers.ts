@@ -7,7 +7,6 @@ import {
   listLetterValueRows,
   listOrdinalRows,
   listTenRows,
-  TEEN_VALUES,
 } from "@/content/paradigms/numbers";
 import { getNoun } from "@/content/paradigms/words";
 import { joinWords, prose } from "@/lib/course/course-text";
@@ -76,7 +75,7 @@ export const NUMBER_CARDS: CardDefinition[] = [
         en: "From eleven to nineteen, the unit and “ten” are joined in one word. It ends in *-ʿsar* with masculine nouns and in *-ʿesrē* with feminine nouns.\n\nSpellings vary from text to text, so recognize them by these endings.",
         ar: "من أحد عشر إلى تسعة عشر تُركَّب الآحاد مع العشرة في كلمة واحدة، نهايتها *-ʿsar* مع المذكر و*-ʿesrē* مع المؤنث.\n\nويختلف رسمها من نص إلى آخر، فتعرَّف إليها بهاتين النهايتين.",
       },
-      table: createCardinalTable(TEEN_VALUES),
+      table: createCardinalTable([11, 12, 13, 14]),
     }),
   },
   {

@@ -40,8 +40,8 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "The five western vowels", ar: "الحركات الغربية الخمس" },
     build: () => ({
       body: {
-        en: "A vowel is a small sign on the consonant that it follows. The five western signs began as Greek letters. They may stand above or below the line; this course writes them above.\n\nWestern readers pronounce zqapha, *ā*, as *o*.",
-        ar: "الحركة علامة صغيرة على الحرف تُلفظ بعده، كما في العربية. والحركات الغربية خمس أصلها حروف يونانية. تُكتب فوق الحرف أو تحته بلا فرق، ونحن نكتبها فوقه.\n\nيلفظ الغربيون الزقاف *ā* ضمةً مفخّمة *o*.",
+        en: "A vowel is a small sign on the consonant that it follows. The five western signs began as Greek letters. They may stand above or below the line; this course writes them above.\n\nWestern readers pronounce zqapha, *ā*, as *o*. In some words, rbasa stands for an older *ē* and ʿsasa for an older *o*, and the transliteration shows this.",
+        ar: "الحركة علامة صغيرة على الحرف تُلفظ بعده، كما في العربية. والحركات الغربية خمس أصلها حروف يونانية. تُكتب فوق الحرف أو تحته بلا فرق، ونحن نكتبها فوقه.\n\nيلفظ الغربيون الزقاف *ā* ضمةً مفخّمة *o*. وأصل الرباص في بعض الكلمات *ē*، وأصل العصاص في بعضها *o*، والنقل اللاتيني يبيّن ذلك.",
       },
       table: createVowelTable(WESTERN_VOWELS),
     }),

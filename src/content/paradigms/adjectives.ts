@@ -2,16 +2,18 @@ import { joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
-import type { Gender, GrammaticalNumber, State } from "@/lib/morphology/parse";
+import type { GrammaticalNumber, State } from "@/lib/morphology/parse";
 import { transliterateForm } from "@/lib/morphology/transliterate";
 import {
   AGREEMENTS,
   type Agreement,
+  type AgreementNoun,
   describeFeatures,
+  getAgreementForm,
   getAgreementKey,
   MASCULINE_SINGULAR,
 } from "./agreement";
-import { THIRD_PERSONS } from "./persons";
+import { PERSON_WORDS, THIRD_PERSONS } from "./persons";
 import { getEnclitic } from "./pronouns";
 import { getSuffixEnding } from "./suffixes";
 import { getNoun, getPlural, getWord, type NounKey } from "./words";
@@ -25,40 +27,71 @@ export const ADJECTIVES = {
 
 export type AdjectiveKey = keyof typeof ADJECTIVES;
 
-interface Ruler extends Agreement {
+interface DescribedNoun extends AgreementNoun {
   /** The indefinite Arabic for "good" that agrees with `meaning.ar`. */
   arabicAdjective: string;
-  meaning: LocalizedText;
 }
 
-const RULER_NOUNS: Record<Gender, NounKey> = {
-  masculine: "king",
-  feminine: "queen",
-};
-
-const RULERS: Ruler[] = [
+/** The cards use these, whose endings rhyme with the adjective's. */
+export const RULERS: DescribedNoun[] = [
   {
+    key: "king",
     gender: "masculine",
     number: "singular",
     meaning: { en: "king", ar: "الملك" },
     arabicAdjective: "صالح",
   },
   {
+    key: "queen",
     gender: "feminine",
     number: "singular",
     meaning: { en: "queen", ar: "الملكة" },
     arabicAdjective: "صالحة",
   },
   {
+    key: "king",
     gender: "masculine",
     number: "plural",
     meaning: { en: "kings", ar: "الملوك" },
     arabicAdjective: "صالحون",
   },
   {
+    key: "queen",
     gender: "feminine",
     number: "plural",
     meaning: { en: "queens", ar: "الملكات" },
+    arabicAdjective: "صالحات",
+  },
+];
+
+/** The questions use these, because Sedra lacks "queen". */
+export const PEOPLE: DescribedNoun[] = [
+  {
+    key: "man",
+    gender: "masculine",
+    number: "singular",
+    meaning: { en: "man", ar: "الرجل" },
+    arabicAdjective: "صالح",
+  },
+  {
+    key: "woman",
+    gender: "feminine",
+    number: "singular",
+    meaning: { en: "woman", ar: "المرأة" },
+    arabicAdjective: "صالحة",
+  },
+  {
+    key: "man",
+    gender: "masculine",
+    number: "plural",
+    meaning: { en: "men", ar: "الرجال" },
+    arabicAdjective: "صالحون",
+  },
+  {
+    key: "woman",
+    gender: "feminine",
+    number: "plural",
+    meaning: { en: "women", ar: "النساء" },
     arabicAdjective: "صالحات",
   },
 ];
@@ -94,10 +127,10 @@ function buildFormRow(
     meaning,
     rule: {
       en: prose`${sign} marks the ${meaning}.`,
-      ar: prose`الصفة هنا ${meaning}، وعلامة ذلك ${sign}.`,
+      ar: prose`هذه صيغة «${meaning}»، وعلامتها ${sign}.`,
     },
     note: {
-      en: prose`The ${meaning}, is ${form}.`,
+      en: prose`The form ${form} is ${meaning}.`,
       ar: prose`صيغة «${meaning}» هي ${form}.`,
     },
   };
@@ -113,79 +146,76 @@ export function listFormRows(
   }));
 }
 
-function listRulerRows(
-  keyPrefix: string,
-  buildRow: (ruler: Ruler) => ParadigmRow
+function buildAttributiveRow(noun: DescribedNoun): ParadigmRow {
+  const adjective = getAdjective("good", noun, "emphatic");
+  const features = describeFeatures(noun);
+  return {
+    cardId: "attributive",
+    form: joinWords(getAgreementForm(noun), adjective),
+    meaning: {
+      en: `the good ${noun.meaning.en}`,
+      ar: `${noun.meaning.ar} ال${noun.arabicAdjective}`,
+    },
+    rule: {
+      en: prose`The adjective ${adjective} is emphatic like its noun, so this is a phrase, not a statement. Both words are ${features}.`,
+      ar: prose`جاءت الصفة ${adjective} بعد الاسم في حالة الإطلاق، فهي نعت. وكلاهما ${features}.`,
+    },
+  };
+}
+
+function buildPredicateRow(noun: DescribedNoun): ParadigmRow {
+  const person = THIRD_PERSONS[noun.number][noun.gender];
+  const adjective = getAdjective("good", noun, "absolute");
+  const features = describeFeatures(noun);
+  return {
+    cardId: "predicate",
+    form: joinWords(adjective, getEnclitic(person), getAgreementForm(noun)),
+    meaning: {
+      en: `the ${noun.meaning.en} ${PERSON_WORDS[person].copula} good`,
+      ar: `${noun.meaning.ar} ${noun.arabicAdjective}`,
+    },
+    rule: {
+      en: prose`The adjective ${adjective} is in the absolute state, so it makes a statement. It is ${features}, like its subject.`,
+      ar: prose`جاءت الصفة ${adjective} في حالة الجزم، فهي خبر. والمبتدأ والخبر كلاهما ${features}.`,
+    },
+  };
+}
+
+function buildAnticipationRow({
+  key,
+  gender,
+  number,
+  meaning,
+}: DescribedNoun): ParadigmRow {
+  const suffix = THIRD_PERSONS[number][gender];
+  const ending = getSuffixEnding("singular", suffix);
+  return {
+    form: joinWords(
+      getNoun("house", { suffix }),
+      getNoun(key, { number, proclitics: ["dalath"] })
+    ),
+    meaning: { en: `the house of the ${meaning.en}`, ar: `بيت ${meaning.ar}` },
+    rule: {
+      en: `The suffix *${ending}* points ahead to “the ${meaning.en}”, and is not translated.`,
+      ar: `الضمير المتصل *${ending}* يعود على المضاف إليه بعده، وهو «${meaning.ar}»، ولا يُترجم.`,
+    },
+  };
+}
+
+const PHRASE_BUILDERS = {
+  attributive: buildAttributiveRow,
+  predicate: buildPredicateRow,
+  anticipation: buildAnticipationRow,
+};
+
+export function listPhraseRows(
+  construction: keyof typeof PHRASE_BUILDERS,
+  nouns: DescribedNoun[]
 ): RowDefinition[] {
-  return RULERS.map((ruler) => ({
-    key: `${keyPrefix}-${getAgreementKey(ruler)}`,
-    build: () => buildRow(ruler),
+  return nouns.map((noun) => ({
+    key: `${construction}-${getAgreementKey(noun)}`,
+    build: () => PHRASE_BUILDERS[construction](noun),
   }));
-}
-
-export function listAttributiveRows(): RowDefinition[] {
-  return listRulerRows("attributive", (ruler) => {
-    const adjective = getAdjective("good", ruler, "emphatic");
-    return {
-      cardId: "attributive",
-      form: joinWords(
-        getNoun(RULER_NOUNS[ruler.gender], { number: ruler.number }),
-        adjective
-      ),
-      meaning: {
-        en: `the good ${ruler.meaning.en}`,
-        ar: `${ruler.meaning.ar} ال${ruler.arabicAdjective}`,
-      },
-      rule: {
-        en: prose`The adjective ${adjective} follows its noun in the emphatic state, so it describes it. Both are ${describeFeatures(ruler)}.`,
-        ar: prose`جاءت الصفة ${adjective} بعد الاسم في حالة الإطلاق، فهي نعت. وكلاهما ${describeFeatures(ruler)}.`,
-      },
-    };
-  });
-}
-
-export function listPredicateRows(): RowDefinition[] {
-  return listRulerRows("predicate", (ruler) => {
-    const { gender, number, meaning } = ruler;
-    const adjective = getAdjective("good", ruler, "absolute");
-    return {
-      cardId: "predicate",
-      form: joinWords(
-        adjective,
-        getEnclitic(THIRD_PERSONS[number][gender]),
-        getNoun(RULER_NOUNS[gender], { number })
-      ),
-      meaning: {
-        en: `the ${meaning.en} ${number === "singular" ? "is" : "are"} good`,
-        ar: `${meaning.ar} ${ruler.arabicAdjective}`,
-      },
-      rule: {
-        en: prose`The adjective ${adjective} is in the absolute state, so it makes a statement. It is ${describeFeatures(ruler)}, like its subject.`,
-        ar: prose`جاءت الصفة ${adjective} في حالة الجزم، فهي خبر. والمبتدأ والخبر كلاهما ${describeFeatures(ruler)}.`,
-      },
-    };
-  });
-}
-
-export function listAnticipationRows(): RowDefinition[] {
-  return listRulerRows("house", ({ gender, number, meaning }) => {
-    const suffix = THIRD_PERSONS[number][gender];
-    const ending = getSuffixEnding("singular", suffix);
-    return {
-      form: joinWords(
-        getNoun("house", { suffix }),
-        getNoun(RULER_NOUNS[gender], { number, proclitics: ["dalath"] })
-      ),
-      meaning: {
-        en: `the house of the ${meaning.en}`,
-        ar: `بيت ${meaning.ar}`,
-      },
-      rule: {
-        en: `The suffix *${ending}* points ahead to the owner, “the ${meaning.en}”, and agrees with it.`,
-        ar: `الضمير المتصل *${ending}* يعود على المضاف إليه بعده، وهو «${meaning.ar}»، ويطابقه.`,
-      },
-    };
-  });
 }
 
 function buildComparisonRow(

@@ -48,10 +48,10 @@ export const AGREEMENT_NOUNS: AgreementNoun[] = [
     meaning: { en: "servants", ar: "عبيد" },
   },
   {
-    key: "virgin",
+    key: "daughter",
     gender: "feminine",
     number: "plural",
-    meaning: { en: "virgins", ar: "عذارى" },
+    meaning: { en: "daughters", ar: "بنات" },
   },
 ];
 

@@ -17,7 +17,7 @@ export const NON_JOINING_LETTER_IDS: string[] = [
 
 /** The letters whose transliteration does not tell an English reader the sound. */
 const ENGLISH_PRONUNCIATIONS: Record<string, string> = {
-  alaph: "the catch in “uh-oh”; it is often silent",
+  alaph: "the catch in “uh-oh”",
   gamal: "as in “go”",
   heth: "a rough *h* from deep in the throat",
   teth: "a *t* said with the tongue drawn back",
@@ -39,8 +39,9 @@ export function getLetters(letterIds: string[]): Letter[] {
   return LETTERS.filter((letter) => letterIds.includes(letter.id));
 }
 
-export function getMedialShape({ character }: Letter): string {
-  return TATWEEL + character + TATWEEL;
+export function getMedialShape(letter: Letter): string {
+  const joinsNextLetter = !NON_JOINING_LETTER_IDS.includes(letter.id);
+  return getFinalShape(letter) + (joinsNextLetter ? TATWEEL : "");
 }
 
 export function getFinalShape({ character }: Letter): string {

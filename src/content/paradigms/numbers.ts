@@ -51,7 +51,6 @@ const ORDINAL_LEMMAS = [
   "ܥܣܺܝܪܳܝܳܐ",
 ];
 
-export const TEEN_VALUES: number[] = [11, 12, 13, 14, 15];
 const TEN_VALUES = [20, 30, 40, 50, 60, 70, 80, 90];
 const LARGER_NUMBERS = [
   [20, 5],
@@ -131,7 +130,11 @@ function explainCardinal(value: number, gender: Gender): CourseText {
     };
   }
   if (value <= 10) {
-    return UNIT_RULES[gender];
+    const numeral = getNumeral(value, gender);
+    return {
+      en: prose`The word ${numeral} is “${numeral.entry.gloss}”. ${UNIT_RULES[gender]}`,
+      ar: prose`كلمة ${numeral} معناها «${numeral.entry.gloss}». ${UNIT_RULES[gender]}`,
+    };
   }
   const unit = getNumeral(value - 10, gender);
   return {
@@ -208,10 +211,16 @@ function buildLargerNumberRow(parts: number[]): ParadigmRow {
   return {
     form: joinWords(...words),
     meaning: String(parts.reduce((sum, value) => sum + value)),
-    rule: {
-      en: prose`Word for word, this is “${glosses}”.`,
-      ar: prose`معناه الحرفي «${glosses}».`,
-    },
+    rule:
+      parts.length > 1
+        ? {
+            en: prose`The larger part comes first: “${glosses}”.`,
+            ar: prose`يتقدّم العدد الأكبر: «${glosses}».`,
+          }
+        : {
+            en: prose`The hundreds are single words, built on ${getNumeral(100)} “hundred”.`,
+            ar: prose`كل عدد من المئات كلمة واحدة أصلها ${getNumeral(100)} «مئة».`,
+          },
   };
 }
 

@@ -3,6 +3,7 @@ import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { PersonKey, Proclitic } from "@/lib/morphology/parse";
+import { describeFeatures } from "./agreement";
 import { type ArabicStem, addArabicSuffix, PERSON_WORDS } from "./persons";
 import { getSuffixEnding } from "./suffixes";
 import { getNoun, getWord, NOUNS, type NounKey } from "./words";
@@ -168,7 +169,7 @@ export function listSuffixedRows(
   return persons.map((person) => ({
     key: `${key}-${person}`,
     build: () => {
-      const { object, subject } = PERSON_WORDS[person];
+      const { object } = PERSON_WORDS[person];
       // The yudh of "me" is pronounced after a one-letter preposition.
       const ending =
         key === "to" && person === "1cs"
@@ -183,7 +184,7 @@ export function listSuffixedRows(
         cardId: `${suffixSet}-suffixes`,
         rule: {
           en: prose`The preposition ${getPreposition(key)} “${meaning}” takes the suffixes of a ${suffixSet} noun. Here *${ending}* means “${object}”.`,
-          ar: prose`هذه ${getPreposition(key)} «${meaning}» مع النهاية *${ending}* التي تقابل «${subject}».`,
+          ar: prose`أصلها ${getPreposition(key)} «${meaning}»، والنهاية *${ending}* ${describeFeatures({ suffix: person })}.`,
         },
       };
     },

@@ -4,6 +4,7 @@ import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { GrammaticalNumber, PersonKey } from "@/lib/morphology/parse";
 import { transliterateForm } from "@/lib/morphology/transliterate";
+import { describeFeatures } from "./agreement";
 import {
   type ArabicStem,
   addArabicSuffix,
@@ -142,7 +143,7 @@ function buildPossessiveRow(
     cardId,
     pluralOwnerCardId = cardId,
   } = nounClass;
-  const { possessive, subject } = PERSON_WORDS[suffix];
+  const { possessive } = PERSON_WORDS[suffix];
   const ending = getSuffixEnding(suffixSet, suffix);
   return {
     ...inflectNoun(noun, { number, suffix }),
@@ -153,7 +154,7 @@ function buildPossessiveRow(
     cardId: PLURAL_PERSONS.includes(suffix) ? pluralOwnerCardId : cardId,
     rule: {
       en: `On ${name.en}, the ending *${ending}* means “${possessive}”.`,
-      ar: `مع ${name.ar} تقابل النهاية *${ending}* الضمير «${subject.ar}».`,
+      ar: `النهاية *${ending}* مع ${name.ar} ${describeFeatures({ suffix }).ar}.`,
     },
   };
 }
@@ -176,7 +177,7 @@ export function listPossessiveWordRows(persons: PersonKey[]): RowDefinition[] {
   return persons.map((person) => ({
     key: person,
     build: () => {
-      const { object, subject } = PERSON_WORDS[person];
+      const { object } = PERSON_WORDS[person];
       const ending = getSuffixEnding("singular", person);
       return {
         form: getPossessiveWord(person),
@@ -186,7 +187,7 @@ export function listPossessiveWordRows(persons: PersonKey[]): RowDefinition[] {
         },
         rule: {
           en: prose`This is ${getPossessiveWord()} “belonging to” with the ending *${ending}*, “${object}”.`,
-          ar: prose`هذه كلمة ${getPossessiveWord()} «خاصّة» مع النهاية *${ending}* التي تقابل «${subject}».`,
+          ar: prose`هذه كلمة ${getPossessiveWord()} «خاصّة»، والنهاية *${ending}* ${describeFeatures({ suffix: person })}.`,
         },
       };
     },

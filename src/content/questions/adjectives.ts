@@ -3,10 +3,9 @@ import {
   type AdjectiveKey,
   COMPARISON_ROWS,
   GENITIVE_ROWS,
-  listAnticipationRows,
-  listAttributiveRows,
   listFormRows,
-  listPredicateRows,
+  listPhraseRows,
+  PEOPLE,
 } from "@/content/paradigms/adjectives";
 import {
   AGREEMENT_NOUNS,
@@ -95,11 +94,17 @@ export function listAdjectiveQuestions(): QuestionDefinition[] {
     })),
     ...listPhraseQuestions(
       "attributive",
-      [...listAttributiveRows(), ...listPredicateRows()],
+      [
+        ...listPhraseRows("attributive", PEOPLE),
+        ...listPhraseRows("predicate", PEOPLE),
+      ],
       "syntax"
     ),
     ...listPhraseQuestions("comparison", COMPARISON_ROWS),
     ...listPhraseQuestions("genitive", GENITIVE_ROWS),
-    ...listPhraseQuestions("anticipation", listAnticipationRows()),
+    ...listPhraseQuestions(
+      "anticipation",
+      listPhraseRows("anticipation", PEOPLE)
+    ),
   ];
 }

@@ -67,7 +67,7 @@ const SPELLING_NOUNS: NounKey[] = [
   "light",
   "world",
   "judgment",
-  "voice",
+  "day",
 ];
 
 function getSoundCardId(letter: Letter): string {

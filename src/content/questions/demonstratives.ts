@@ -82,11 +82,12 @@ export function listDemonstrativeQuestions(): QuestionDefinition[] {
       key: `agreement/${noun.key}`,
       build: () => buildAgreementQuestion(noun),
     })),
-    ...listWordQuestions("who-what", [
-      ...listWhoAndWhatRows(),
+    // "Which" can also mean "who" or "what", so it is not their distractor.
+    ...listWordQuestions("who-what", listWhoAndWhatRows()),
+    ...listWordQuestions("question-words", [
+      ...listQuestionAdverbRows(),
       ...listDeterminerRows(["which"]),
     ]),
-    ...listWordQuestions("question-words", listQuestionAdverbRows()),
     ...listPhraseQuestions("relative", RELATIVE_ROWS),
     { key: "rule/relative", build: buildRelativeQuestion },
   ];

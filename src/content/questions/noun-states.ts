@@ -14,7 +14,11 @@ import type {
   QuestionContent,
   QuestionDefinition,
 } from "@/lib/course/definitions";
-import { buildOptions, listParadigmQuestions } from "@/lib/course/paradigm";
+import {
+  buildOptions,
+  listParadigmQuestions,
+  markDistractorOnly,
+} from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
 import type { State } from "@/lib/morphology/parse";
 import {
@@ -142,7 +146,7 @@ export function listNounStateQuestions(): QuestionDefinition[] {
     ...listParadigmQuestions({
       key: "plural",
       cardId: "plural",
-      rows: listRegularPluralRows(),
+      rows: markDistractorOnly(listRegularPluralRows(), ["queen-singular"]),
       // The state is named because the absolute of "queen" is spelled like "king".
       meaningInstruction: {
         en: "What does this emphatic form mean?",
@@ -156,7 +160,7 @@ export function listNounStateQuestions(): QuestionDefinition[] {
     ...listWordQuestions("irregular-plurals", listIrregularPluralRows()),
     ...listStateQuestions("book", "masculine"),
     ...listStateQuestions("disciple", "masculine"),
-    ...listStateQuestions("queen", "feminine"),
+    ...listStateQuestions("virgin", "feminine"),
     ...listStateQuestions("city", "feminine"),
     ...listStateQuestions("kingdom", "abstract"),
     ...listPhraseQuestions("construct", CONSTRUCT_ROWS),

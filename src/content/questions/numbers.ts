@@ -20,6 +20,7 @@ import {
   buildOptions,
   buildParadigmTable,
   listParadigmQuestions,
+  markDistractorOnly,
   type RowDefinition,
 } from "@/lib/course/paradigm";
 import { listWordQuestions } from "./translations";
@@ -57,7 +58,7 @@ function listValueQuestions(
     meaningInstruction: { en: "Which number is this?", ar: "ما هذا العدد؟" },
     createFormInstruction: (meaning) => ({
       en: prose`Which of these is “${meaning}”?`,
-      ar: prose`أيّ هذه يدل على «${meaning}»؟`,
+      ar: prose`أيّ خيار معناه «${meaning}»؟`,
     }),
   });
 }
@@ -75,7 +76,10 @@ export function listNumberQuestions(): QuestionDefinition[] {
     ...listValueQuestions("teens", listCardinalRows([11, 12])),
     ...listValueQuestions("tens", listTenRows()),
     ...listValueQuestions("larger", listLargerNumberRows()),
-    ...listWordQuestions("ordinals", listOrdinalRows()),
+    ...listWordQuestions(
+      "ordinals",
+      markDistractorOnly(listOrdinalRows(), ["3"])
+    ),
     ...listValueQuestions(
       "letters",
       listLetterValueRows(["gamal", "he", "yudh", "lamadh", "nun", "qoph"])

@@ -24,6 +24,12 @@ import type { WordForm } from "@/lib/morphology/entry";
 import type { PersonKey } from "@/lib/morphology/parse";
 import { listPhraseQuestions, listWordQuestions } from "./translations";
 
+/** No two prepositions of a group share a sense, as "toward" and "with" do. */
+const PREPOSITION_GROUPS = [
+  ["from", "with", "on", "before", "under"],
+  ["after", "toward", "because", "like"],
+];
+
 const CONTRAST_PERSONS: PersonKey[] = ["1cs", "3ms", "2mp"];
 
 const VOWELLESS_LETTER: OptionContent = {
@@ -120,7 +126,12 @@ export function listPrepositionQuestions(): QuestionDefinition[] {
           VOWELLESS_LETTER
         ),
     },
-    ...listWordQuestions("separate", listSeparatePrepositionRows()),
+    ...PREPOSITION_GROUPS.flatMap((keys) =>
+      listWordQuestions(
+        "separate",
+        listSeparatePrepositionRows().filter((row) => keys.includes(row.key))
+      )
+    ),
     ...listSuffixedQuestions(listSuffixedRows("to", ALL_PERSONS)),
     ...listSuffixedQuestions(listSuffixedRows("on", FREQUENT_PERSONS)),
     ...listSuffixedQuestions([

@@ -26,7 +26,7 @@ import {
 import { listPhraseQuestions } from "./translations";
 
 const DISCIPLES = { en: "disciples", ar: "تلاميذ" };
-const QUEEN = { en: "a queen", ar: "ملكة" };
+const MOTHER = { en: "a mother", ar: "أمّ" };
 const DISCIPLE = { en: "a disciple", ar: "تلميذ" };
 
 const NOUN_SENTENCE_ROWS: RowDefinition[] = [
@@ -38,8 +38,14 @@ const NOUN_SENTENCE_ROWS: RowDefinition[] = [
     key: "2ms",
     build: () => buildSentenceRow("2ms", getNoun("disciple"), DISCIPLE),
   },
-  { key: "2fs", build: () => buildSentenceRow("2fs", getNoun("queen"), QUEEN) },
-  { key: "3fs", build: () => buildSentenceRow("3fs", getNoun("queen"), QUEEN) },
+  {
+    key: "2fs",
+    build: () => buildSentenceRow("2fs", getNoun("mother"), MOTHER),
+  },
+  {
+    key: "3fs",
+    build: () => buildSentenceRow("3fs", getNoun("mother"), MOTHER),
+  },
   {
     key: "1cp",
     build: () => buildSentenceRow("1cp", getPlural("disciple"), DISCIPLES),

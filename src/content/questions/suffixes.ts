@@ -11,6 +11,7 @@ import type {
 } from "@/lib/course/definitions";
 import {
   listParadigmQuestions,
+  markDistractorOnly,
   type RowDefinition,
 } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
@@ -119,7 +120,9 @@ export function listSuffixQuestions(): QuestionDefinition[] {
       ]),
       ...listQuestions([
         ...listPossessiveRows("queen", persons),
-        ...listPossessiveRows("queens", persons),
+        ...markDistractorOnly(listPossessiveRows("queens", persons), [
+          "queens-2fs",
+        ]),
       ]),
     ]),
     ...listQuestions(listPossessiveRows("father", FREQUENT_PERSONS)),

@@ -45,7 +45,7 @@ const READING_WORDS: [NounKey, Parse][] = [
   ["mountain", {}],
   ["foot", { suffix: "2ms" }],
   ["judgment", { suffix: "3ms" }],
-  ["world", { number: "plural", state: "absolute" }],
+  ["world", { number: "singular", state: "absolute" }],
   ["day", { number: "plural", state: "absolute" }],
   ["virgin", { number: "plural", state: "absolute" }],
 ];

@@ -78,6 +78,18 @@ export function buildParadigmTable(
   return { headings, rows: rows.map((row) => [row.meaning, row.form]) };
 }
 
+/** Keeps the rows `keys` out of the answers, for forms that no text attests. */
+export function markDistractorOnly(
+  definitions: RowDefinition[],
+  keys: string[]
+): RowDefinition[] {
+  return definitions.map((definition) =>
+    keys.includes(definition.key)
+      ? { ...definition, isDistractorOnly: true }
+      : definition
+  );
+}
+
 /** Builds the options and explanation of a question whose answer is the row `answerKey`. */
 export function buildOptions(
   definitions: RowDefinition[],

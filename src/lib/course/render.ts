@@ -12,6 +12,7 @@ import type { ExampleTable, GrammarCard, Question } from "./types";
 
 const ID_SEPARATOR = ".";
 const ID_RADIX = 36;
+const OPTION_COUNT = 4;
 
 export function createQuestionId(topicId: string, questionKey: string): string {
   return topicId + ID_SEPARATOR + hashText(questionKey).toString(ID_RADIX);
@@ -19,6 +20,11 @@ export function createQuestionId(topicId: string, questionKey: string): string {
 
 export function parseTopicId(questionId: string): string {
   return questionId.split(ID_SEPARATOR)[0] ?? "";
+}
+
+/** Stored sessions index the options, so the result depends on `questionId` alone. */
+export function computeCorrectIndex(questionId: string): number {
+  return hashText(questionId) % OPTION_COUNT;
 }
 
 export function getCardIndex(topic: TopicDefinition, cardId: string): number {
@@ -86,8 +92,7 @@ export function renderQuestion(
   const instruction = renderText(content.instruction, locale);
   const subject = content.subject ? renderText(content.subject, locale) : null;
 
-  // Stored sessions index the options, so correctIndex depends on the id alone.
-  const correctIndex = hashText(id) % (content.distractors.length + 1);
+  const correctIndex = computeCorrectIndex(id);
   const options = [...content.distractors];
   options.splice(correctIndex, 0, {
     note: content.explanation,
