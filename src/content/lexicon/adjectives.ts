@@ -200,12 +200,6 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     frequency: 2,
   },
   {
-    lemma: "ܥܬܺܝܕܳܐ",
-    gloss: { en: "ready, future", ar: "عتيد، مزمع" },
-    partOfSpeech: "adjective",
-    frequency: 2,
-  },
-  {
     lemma: "ܩܕܺܝܡܳܐ",
     gloss: { en: "ancient", ar: "قديم" },
     partOfSpeech: "adjective",
@@ -566,12 +560,6 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     absolute: "ܫܘܶܐ",
   },
   {
-    lemma: "ܒܪܺܝܟܳܐ",
-    gloss: { en: "blessed", ar: "مبارك" },
-    partOfSpeech: "adjective",
-    frequency: 1,
-  },
-  {
     lemma: "ܪܽܘܚܳܢܳܐ",
     gloss: { en: "spiritual", ar: "روحيّ" },
     partOfSpeech: "adjective",
@@ -590,12 +578,6 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     frequency: 1,
   },
   {
-    lemma: "ܣܢܺܝܩܳܐ",
-    gloss: { en: "needy", ar: "محتاج" },
-    partOfSpeech: "adjective",
-    frequency: 1,
-  },
-  {
     lemma: "ܒܨܺܝܪܳܐ",
     gloss: { en: "lesser", ar: "أقلّ، أدنى" },
     partOfSpeech: "adjective",
@@ -604,12 +586,6 @@ export const ADJECTIVES: AdjectiveEntry[] = [
   {
     lemma: "ܡܥܰܕܪܳܢܳܐ",
     gloss: { en: "helping, helper", ar: "معين" },
-    partOfSpeech: "adjective",
-    frequency: 1,
-  },
-  {
-    lemma: "ܐܰܚܺܝܕܳܐ",
-    gloss: { en: "holding, closed", ar: "ضابط، مغلق" },
     partOfSpeech: "adjective",
     frequency: 1,
   },
@@ -840,6 +816,11 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     partOfSpeech: "adjective",
   },
   {
+    lemma: "ܒܪܺܝܟܳܐ",
+    gloss: { en: "blessed", ar: "مبارك" },
+    partOfSpeech: "adjective",
+  },
+  {
     lemma: "ܡܫܰܒܚܳܐ",
     gloss: { en: "glorified", ar: "ممجَّد" },
     partOfSpeech: "adjective",
@@ -1020,6 +1001,11 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     partOfSpeech: "adjective",
   },
   {
+    lemma: "ܣܢܺܝܩܳܐ",
+    gloss: { en: "needy", ar: "محتاج" },
+    partOfSpeech: "adjective",
+  },
+  {
     lemma: "ܫܺܝܛܳܐ",
     gloss: { en: "despised", ar: "حقير" },
     partOfSpeech: "adjective",
@@ -1047,6 +1033,11 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     partOfSpeech: "adjective",
     absolute: "ܥܩܰܪ",
     feminine: "ܥܩܰܪܬܳܐ",
+  },
+  {
+    lemma: "ܥܬܺܝܕܳܐ",
+    gloss: { en: "ready, future", ar: "عتيد، مزمع" },
+    partOfSpeech: "adjective",
   },
   {
     lemma: "ܚܶܫܽܘܟܳܐ",
@@ -1079,13 +1070,13 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     partOfSpeech: "adjective",
   },
   {
-    lemma: "ܒܠܳܝܳܐ",
-    gloss: { en: "worn out", ar: "بالٍ" },
+    lemma: "ܐܰܚܺܝܕܳܐ",
+    gloss: { en: "holding, closed", ar: "ضابط، مغلق" },
     partOfSpeech: "adjective",
   },
   {
-    lemma: "ܣܡܺܝܟܳܐ",
-    gloss: { en: "reclining, guest", ar: "متّكئ" },
+    lemma: "ܒܠܳܝܳܐ",
+    gloss: { en: "worn out", ar: "بالٍ" },
     partOfSpeech: "adjective",
   },
   {

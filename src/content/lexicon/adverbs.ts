@@ -167,6 +167,7 @@ export const ADVERBS: ParticleEntry[] = [
     gloss: { en: "together", ar: "معًا" },
     partOfSpeech: "adverb",
     frequency: 1,
+    spellings: ["ܐܰܟܚܰܕ"],
   },
   {
     lemma: "ܗܳܟܘܳܬ",

@@ -41,6 +41,12 @@ describe("attachProclitics", () => {
       ["waw", "dalath", "beth"],
       "ܘܰܕܒܰܫܡܰܝܳܐ",
     ],
+    [
+      "adds a before a vowel that belongs to the next alaph",
+      "ܡܳܐܐ",
+      ["beth"],
+      "ܒܰܡܳܐܐ",
+    ],
   ])("%s", (_title, text, proclitics, expectedText) => {
     expect(attachProclitics(text, proclitics)).toBe(expectedText);
   });

@@ -1,6 +1,6 @@
 import type { Proclitic } from "./parse";
 
-export const PROCLITIC_LETTERS: Record<Proclitic, string> = {
+const PROCLITIC_LETTERS: Record<Proclitic, string> = {
   waw: "ܘ",
   dalath: "ܕ",
   beth: "ܒ",
@@ -14,17 +14,24 @@ const WEAK_INITIAL_PATTERN = /^(?:\u0710[\u0730-\u073D]|\u071D\u073A)/;
 /** The first pronounced consonant, after any silent letter, has a vowel. */
 const VOCALIZED_INITIAL_PATTERN =
   /^(?:.\u0331)?.[\u0307\u0308]?[\u0730-\u073D]/;
-/** After a proclitic, "six" keeps the vowel of its older form ܐܶܫܬܳܐ. */
-const NUMERAL_SIX = "ܫܬܳܐ";
+/** In ܡܳܐܐ the vowel belongs to the alaph, so the first consonant counts as vowelless. */
+const SHIFTED_VOWEL_PATTERN = /^.\u0733\u0710\u0710/;
+/** "Six" and "sixty" keep the vowel of their older forms ܐܶܫܬܳܐ and ܐܶܫܬܺܝܢ. */
+const WORDS_WITH_PROSTHETIC_E = ["ܫܬܳܐ", "ܫܬܺܝܢ"];
 
 function attachLetter(letter: string, text: string): string {
   if (WEAK_INITIAL_PATTERN.test(text)) {
     return letter + text.charAt(1) + text.charAt(0) + text.slice(2);
   }
-  if (VOCALIZED_INITIAL_PATTERN.test(text)) {
+  if (
+    VOCALIZED_INITIAL_PATTERN.test(text) &&
+    !SHIFTED_VOWEL_PATTERN.test(text)
+  ) {
     return letter + text;
   }
-  return letter + (text === NUMERAL_SIX ? RBASA : PTHAHA) + text;
+  return (
+    letter + (WORDS_WITH_PROSTHETIC_E.includes(text) ? RBASA : PTHAHA) + text
+  );
 }
 
 /**

@@ -80,7 +80,7 @@ export const PLACES_NAMES: NameEntry[] = [
     gloss: { en: "Antioch", ar: "أنطاكية" },
     partOfSpeech: "name",
     frequency: 1,
-    spellings: ["ܐܰܢܛܺܝܳܘܟܺܝܰܐ"],
+    spellings: ["ܐܰܢܛܺܝܳܘܟܺܝܰܐ", "ܐܰܢܛܺܝܳܟܺܝܰܐ"],
   },
   {
     lemma: "ܢܳܨܪܰܬ",
@@ -174,6 +174,7 @@ export const PLACES_NAMES: NameEntry[] = [
     lemma: "ܩܳܘܪܺܝܢܬܳܘܣ",
     gloss: { en: "Corinth", ar: "كورنثوس" },
     partOfSpeech: "name",
+    spellings: ["ܩܳܘܪܺܢܬܳܘܣ"],
   },
   { lemma: "ܩܪܺܛܺܐ", gloss: { en: "Crete", ar: "كريت" }, partOfSpeech: "name" },
   {

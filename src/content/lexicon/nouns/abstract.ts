@@ -461,6 +461,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
+    spellings: ["ܩܽܢܕܺܝܢܳܘܣ"],
   },
   {
     lemma: "ܚܦܺܝܛܽܘܬܳܐ",
@@ -525,12 +526,12 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
     closedStem: "ܬܽܘܩܠܰܬ",
   },
   {
-    lemma: "ܐܶܣܟܺܝܡܳܐ",
+    lemma: "ܐܶܣܟܺܡܳܐ",
     gloss: { en: "shape, habit", ar: "شكل، زيّ" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
-    spellings: ["ܐܶܣܟܺܡܳܐ"],
+    spellings: ["ܐܶܣܟܺܝܡܳܐ"],
   },
   {
     lemma: "ܥܽܘܕܪܳܢܳܐ",

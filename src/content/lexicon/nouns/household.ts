@@ -695,7 +695,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     lemma: "ܦܰܕܳܢܳܐ",
     gloss: { en: "plow", ar: "فدّان، محراث" },
     partOfSpeech: "noun",
-    gender: "masculine",
+    gender: "feminine",
   },
   {
     lemma: "ܟܽܘܪܳܐ",
@@ -711,5 +711,28 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
     absolute: null,
     construct: null,
     plurals: ["ܟܰܘ̈ܶܐ"],
+  },
+  {
+    lemma: "ܬܰܚܦܺܝܬܳܐ",
+    gloss: { en: "veil", ar: "برقع، حجاب" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    absolute: null,
+  },
+  {
+    lemma: "ܡܰܢܢܳܐ",
+    gloss: { en: "manna", ar: "المنّ" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    absolute: null,
+    plurals: [],
+  },
+  {
+    lemma: "ܙܓܽܘܓܺܝܬܳܐ",
+    gloss: { en: "glass", ar: "زجاج" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    absolute: null,
+    plurals: [],
   },
 ];

@@ -110,6 +110,7 @@ export const MEASURES_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
+    construct: "ܓܶܢ̱ܒ",
   },
   {
     lemma: "ܪܽܘܚܩܳܐ",

@@ -20,6 +20,12 @@ export const NATURE_NOUNS: NounEntry[] = [
     gender: "masculine",
     frequency: 4,
     absolute: "ܥܳܠܰܡ",
+    irregularCells: [
+      {
+        parse: { number: "plural", state: "absolute" },
+        texts: ["ܥܳܠܡܺܝ̈ܢ", "ܥܳܠܡܺܝܢ"],
+      },
+    ],
   },
   {
     lemma: "ܐܰܪܥܳܐ",
@@ -783,7 +789,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     lemma: "ܥܰܠܥܳܠܳܐ",
     gloss: { en: "whirlwind", ar: "زوبعة" },
     partOfSpeech: "noun",
-    gender: "masculine",
+    gender: "feminine",
   },
   {
     lemma: "ܡܰܚܫܽܘܠܳܐ",
@@ -801,7 +807,7 @@ export const NATURE_NOUNS: NounEntry[] = [
     lemma: "ܙܽܘܦܳܐ",
     gloss: { en: "hyssop", ar: "زوفا" },
     partOfSpeech: "noun",
-    gender: "masculine",
+    gender: "feminine",
     plurals: [],
   },
   {
@@ -821,5 +827,12 @@ export const NATURE_NOUNS: NounEntry[] = [
     gloss: { en: "apple", ar: "تفّاحة" },
     partOfSpeech: "noun",
     gender: "masculine",
+  },
+  {
+    lemma: "ܚܰܪܕܠܳܐ",
+    gloss: { en: "mustard", ar: "خردل" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+    plurals: [],
   },
 ];

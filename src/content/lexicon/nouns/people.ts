@@ -344,7 +344,7 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
-    spellings: ["ܣܛܪܰܛܺܝܳܘܛܳܐ"],
+    spellings: ["ܐܶܣܛܪܰܛܺܝܽܘܛܳܐ", "ܣܛܪܰܛܺܝܳܘܛܳܐ"],
   },
   {
     lemma: "ܩܶܢܛܪܽܘܢܳܐ",
@@ -547,13 +547,6 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     gender: "masculine",
     frequency: 1,
     absolute: "ܕܟܰܪ",
-  },
-  {
-    lemma: "ܪܰܒܺܝ",
-    gloss: { en: "rabbi", ar: "رابّي، يا معلّم" },
-    partOfSpeech: "noun",
-    gender: "masculine",
-    frequency: 1,
   },
   {
     lemma: "ܥܠܰܝܡܬܳܐ",
@@ -800,6 +793,12 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     gender: "masculine",
   },
   {
+    lemma: "ܪܰܒܺܝ",
+    gloss: { en: "rabbi", ar: "رابّي، يا معلّم" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
     lemma: "ܚܒܰܪܬܳܐ",
     gloss: { en: "female companion", ar: "رفيقة" },
     partOfSpeech: "noun",
@@ -880,5 +879,20 @@ export const PEOPLE_NOUNS: NounEntry[] = [
     gloss: { en: "persecutor", ar: "مضطهِد" },
     partOfSpeech: "noun",
     gender: "masculine",
+  },
+  {
+    lemma: "ܬܪܶܥܣܰܪܬܳܐ",
+    gloss: { en: "the Twelve", ar: "الاثنا عشر" },
+    partOfSpeech: "noun",
+    gender: "feminine",
+    absolute: null,
+    construct: null,
+    plurals: [],
+  },
+  {
+    lemma: "ܩܰܫܺܝܫܬܳܐ",
+    gloss: { en: "elder woman or daughter", ar: "الكبرى، المسنّة" },
+    partOfSpeech: "noun",
+    gender: "feminine",
   },
 ];

@@ -448,12 +448,12 @@ export const RELIGION_NOUNS: NounEntry[] = [
     plurals: ["ܒܳܥܘ̈ܳܬܳܐ"],
   },
   {
-    lemma: "ܥܰܕܥܺܐܕܳܐ",
+    lemma: "ܥܰܕܥܺܕܳܐ",
     gloss: { en: "festival", ar: "عيد، موسم" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
-    spellings: ["ܥܰܕܥܺܝܕܳܐ", "ܥܰܕܥܺܕܳܐ"],
+    spellings: ["ܥܰܕܥܺܝܕܳܐ", "ܥܰܕܥܺܐܕܳܐ"],
   },
   {
     lemma: "ܒܪܺܝܬܳܐ",
@@ -828,6 +828,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
     partOfSpeech: "noun",
     gender: "masculine",
     plurals: [],
+    spellings: ["ܦܰܪܰܩܠܺܛܳܐ"],
   },
   {
     lemma: "ܐܶܘܰܢܓܶܠܺܝܣܛܳܐ",

@@ -50,6 +50,10 @@ export const SOCIETY_NOUNS: NounEntry[] = [
     absolute: null,
     construct: "ܩܽܘܪܝܰܬ",
     plurals: ["ܩܽܘܪ̈ܝܳܐ"],
+    irregularCells: [
+      { parse: { number: "plural", suffix: "3fs" }, texts: ["ܩܽܘܪ̈ܶܝܗ̇", "ܩܽܘܪ̈ܝܳܗ̇"] },
+      { parse: { number: "plural", suffix: "3mp" }, texts: ["ܩܽܘܪ̈ܰܝܗܽܘܢ"] },
+    ],
   },
   {
     lemma: "ܦܽܘܩܕܳܢܳܐ",
@@ -65,7 +69,12 @@ export const SOCIETY_NOUNS: NounEntry[] = [
     gender: "feminine",
     frequency: 2,
     plurals: ["ܕܽܘܟܝ̈ܳܬܳܐ", "ܕܽܘܟ̈ܳܬܳܐ"],
-    absolute: "ܕܽܘܟ",
+    irregularCells: [
+      {
+        parse: { number: "singular", state: "absolute" },
+        texts: ["ܕܽܘܟܳܐ", "ܕܽܘܟ"],
+      },
+    ],
   },
   {
     lemma: "ܫܽܘܠܛܳܢܳܐ",
@@ -307,12 +316,12 @@ export const SOCIETY_NOUNS: NounEntry[] = [
     frequency: 1,
   },
   {
-    lemma: "ܫܺܫܰܠܬܳܐ",
+    lemma: "ܫܺܝܫܰܠܬܳܐ",
     gloss: { en: "chain", ar: "سلسلة" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
-    spellings: ["ܫܺܝܫܰܠܬܳܐ"],
+    spellings: ["ܫܺܫܰܠܬܳܐ"],
   },
   {
     lemma: "ܒܺܝܡ",
@@ -805,6 +814,12 @@ export const SOCIETY_NOUNS: NounEntry[] = [
   {
     lemma: "ܩܶܠܥܳܐ",
     gloss: { en: "sling", ar: "مقلاع" },
+    partOfSpeech: "noun",
+    gender: "masculine",
+  },
+  {
+    lemma: "ܫܶܪܝܳܢܳܐ",
+    gloss: { en: "breastplate", ar: "درع" },
     partOfSpeech: "noun",
     gender: "masculine",
   },

@@ -111,7 +111,7 @@ function inflectNumeral(
     return entry.suffixedForms?.[suffix] ?? [];
   }
   if (!entry.feminine || gender === "masculine") {
-    return listSpellings(entry);
+    return entry.masculine ? [entry.masculine] : listSpellings(entry);
   }
   return gender ? [entry.feminine, ...(entry.feminineSpellings ?? [])] : [];
 }

@@ -2,7 +2,7 @@ import type { Gender, PersonKey, State } from "@/lib/morphology/parse";
 
 // In every ending, the tatweel (ـ) stands for the last consonant of the stem.
 
-export type StateEndings = Record<State, string>;
+type StateEndings = Record<State, string>;
 
 interface SingularEndings extends StateEndings {
   /** The regular emphatic plural. */

@@ -13,7 +13,7 @@ const LAST_SYLLABLE_PATTERN =
   /(?:(\u073A\u0710?\u071D|\u073D\u0718|\u0736\u071D|[\u0730-\u073A]\u0710|\u0733)|[\u0730-\u073D])([^\u0730-\u073D]*)$/;
 const SILENT_LETTER_PATTERN = /.\u0331/g;
 
-export interface LastSyllable {
+interface LastSyllable {
   /** The pronounced consonants after the vowel. */
   consonantCount: number;
   isFirstSyllable: boolean;

@@ -64,6 +64,8 @@ export interface NumeralEntry extends EntryBase {
   /** The form used with feminine nouns. Omitted when one form serves both genders. */
   feminine?: string;
   feminineSpellings?: string[];
+  /** The form used with masculine nouns, where the lexica file the numeral under its feminine. */
+  masculine?: string;
   partOfSpeech: "numeral";
   suffixedForms?: PersonTable;
   value: number;
