@@ -51,7 +51,7 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "Letters that spell vowels", ar: "حروف المد" },
     build: () => ({
       body: {
-        en: "Three consonants also help to spell vowels, and then add no sound of their own. Yudh follows *i*, waw follows *u*, and alaph follows a final *ā* or *ē*.\n\nThey stay when the vowel signs are left out, as they are in most books.",
+        en: "Three consonants also help to spell vowels, and then add no sound of their own. Yudh follows *i*, waw follows *u*, and alaph follows a final *ā* or *ē*.\n\nMost books leave the vowel signs out, but these letters stay.",
         ar: "ثلاثة حروف تأتي للمد فلا يكون لها لفظ مستقل: «يوذ» بعد الحباص، و«واو» بعد العصاص، و«أولف» بعد الزقاف أو الرباص في آخر الكلمة.\n\nتبقى هذه الحروف حين تُحذف الحركات، كما هي الحال في أكثر الكتب.",
       },
       table: {

@@ -132,7 +132,7 @@ function listNameQuestions(letterIds: string[]): QuestionDefinition[] {
       ar: "ما اسم هذا الحرف؟",
     },
     createFormInstruction: (name) => ({
-      en: prose`Which letter is ${name}?`,
+      en: prose`Which letter is called “${name}”?`,
       ar: prose`أيّ حرف اسمه «${name}»؟`,
     }),
   });

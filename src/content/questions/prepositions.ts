@@ -34,8 +34,8 @@ const CONTRAST_PERSONS: PersonKey[] = ["1cs", "3ms", "2mp"];
 
 const VOWELLESS_LETTER: OptionContent = {
   text: {
-    en: "The noun begins with two consonants",
-    ar: "لأن الاسم يبدأ بساكن",
+    en: "The noun’s first letter never has one",
+    ar: "لأن أول الاسم ساكن في الأصل",
   },
   note: {
     en: "A proclitic takes *a* when the first letter of the noun has no vowel of its own.",
