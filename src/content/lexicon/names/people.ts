@@ -476,7 +476,12 @@ export const PEOPLE_NAMES: NameEntry[] = [
     gloss: { en: "Alexander", ar: "الإسكندر" },
     partOfSpeech: "name",
   },
-  { lemma: "ܐܰܒܓܰܪ", gloss: { en: "Abgar", ar: "أبجر" }, partOfSpeech: "name" },
+  {
+    lemma: "ܐܰܒܓܳܪ",
+    gloss: { en: "Abgar", ar: "أبجر" },
+    partOfSpeech: "name",
+    spellings: ["ܐܰܒܓܰܪ"],
+  },
   { lemma: "ܟܽܘܪܶܫ", gloss: { en: "Cyrus", ar: "كورش" }, partOfSpeech: "name" },
   {
     lemma: "ܪܰܒܽܘܠܳܐ",
