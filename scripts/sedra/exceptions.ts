@@ -10,4 +10,13 @@ export const EXCEPTIONS: Exception[] = [
   { lemma: "ܫܳܚ", reason: HOLLOW_HEADWORD_REASON },
   { lemma: "ܕܳܨ", reason: HOLLOW_HEADWORD_REASON },
   { lemma: "ܚܳܛ", reason: HOLLOW_HEADWORD_REASON },
+  {
+    lemma: "ܗܳܟܺܝܠ",
+    reason: "Sedra has the eastern ē; the western vocalized Peshitta writes i.",
+  },
+  {
+    lemma: "ܥܶܪܒܳܐ",
+    reason:
+      "Sedra vocalizes only the plural ܥܶܪ̈ܒܶܐ of this noun; the Peshitta has this singular.",
+  },
 ];
