@@ -1,100 +1,119 @@
 import type { LexiconEntry } from "@/lib/morphology/entry";
 import { listPossibleParses } from "@/lib/morphology/nominal/parses";
-import {
-  type Parse,
-  PERSON_KEYS,
-  type PersonKey,
-} from "@/lib/morphology/parse";
+import type { Parse, VerbStem } from "@/lib/morphology/parse";
+import { inflectVerb } from "@/lib/morphology/verb/inflect";
+import { IMPERFECT_PREFIXES } from "@/lib/morphology/verb/paradigms/endings";
 import { listVerbParses } from "@/lib/morphology/verb/parses";
 import type { VerbEntry } from "@/lib/morphology/verb/types";
+import type { Host } from "./host";
+import { extractSkeleton } from "./skeleton";
 
 // These filters only save calls to the inflectors, which decide every match. A
 // test analyzes generated forms, and fails if a filter rejects a real one.
 
-const SUFFIX_PATTERNS: Record<PersonKey, RegExp> = {
-  "3ms": /ܗܝ?$/,
-  "3fs": /ܗ$/,
-  "2ms": /ܟ$/,
-  "2fs": /ܟܝ$/,
-  "1cs": /ܝ$/,
-  "3mp": /ܗܘܢ$/,
-  "3fp": /ܗܝܢ$/,
-  "2mp": /ܟܘܢ$/,
-  "2fp": /ܟܝܢ$/,
-  "1cp": /ܢ$/,
-};
-
-const ENCLITIC_PATTERNS: Partial<Record<PersonKey, RegExp>> = {
-  "2ms": /ܬ$/,
-  "2fs": /ܬܝ$/,
-  "1cs": /ܢܐ$/,
-  "2mp": /ܬܘܢ$/,
-  "2fp": /ܬܝܢ$/,
-  "1cp": /ܢܢ$/,
-};
-
-/** A word without its proclitics, and the pronouns that its last letters could spell. */
-export interface Host {
-  enclitics: PersonKey[];
-  letters: string;
-  suffixes: PersonKey[];
+/** The cells of one stem and tense that share their first letter. */
+interface CellGroup {
+  cells: [Parse, ...Parse[]];
+  /** Null where the first letter is a radical. */
+  prefix: string | null;
 }
 
-export function createHost(letters: string): Host {
-  return {
-    letters,
-    suffixes: PERSON_KEYS.filter((key) => SUFFIX_PATTERNS[key].test(letters)),
-    enclitics: PERSON_KEYS.filter((key) =>
-      ENCLITIC_PATTERNS[key]?.test(letters)
-    ),
-  };
-}
+const UNPREFIXED_STEMS: VerbStem[] = ["peal", "pael", "quadriliteral"];
 
-function getImperfectPrefix(person: PersonKey | undefined): string {
-  if (person === "1cs") {
-    return "ܐ";
+const groupsByStem = new Map<VerbStem, CellGroup[]>();
+
+function getPrefix(stem: VerbStem, { tense, person }: Parse): string | null {
+  if (!person) {
+    return stem === "peal" && tense !== "infinitive" ? null : "ܡ";
   }
-  return person === "3fs" || person?.startsWith("2") ? "ܬ" : "ܢ";
-}
-
-function canStartWith(
-  { stem, tense, person }: Parse,
-  initial: string
-): boolean {
   if (tense === "imperfect") {
-    return initial === getImperfectPrefix(person);
+    return IMPERFECT_PREFIXES[person];
   }
-  if (tense === "perfect" || tense === "imperative") {
-    return (
-      initial === "ܐ" ||
-      stem === "peal" ||
-      stem === "pael" ||
-      stem === "quadriliteral"
+  return UNPREFIXED_STEMS.includes(stem) ? null : "ܐ";
+}
+
+function groupCells(entry: VerbEntry, stem: VerbStem): CellGroup[] {
+  const groups: CellGroup[] = [];
+  for (const cell of listVerbParses({ ...entry, stems: [stem] })) {
+    const prefix = getPrefix(stem, cell);
+    const group = groups.find(
+      (item) => item.prefix === prefix && item.cells[0].tense === cell.tense
     );
+    if (group) {
+      group.cells.push(cell);
+    } else {
+      groups.push({ prefix, cells: [cell] });
+    }
   }
-  return initial === "ܡ" || (stem === "peal" && tense !== "infinitive");
+  return groups;
+}
+
+/** A stem has the same cells in every verb. */
+function getCellGroups(entry: VerbEntry, stem: VerbStem): CellGroup[] {
+  const groups = groupsByStem.get(stem) ?? groupCells(entry, stem);
+  groupsByStem.set(stem, groups);
+  return groups;
+}
+
+/** The first cell of a group has no ending, so every other form starts with its skeleton. */
+function canStartLike(
+  entry: VerbEntry,
+  { prefix, cells }: CellGroup,
+  host: Host
+): boolean {
+  const initial = host.letters[0];
+  if (prefix && prefix !== initial && !entry.irregularParts) {
+    return false;
+  }
+  return inflectVerb(entry, cells[0]).some(
+    (text) =>
+      text[0] === initial && host.skeleton.startsWith(extractSkeleton(text))
+  );
+}
+
+function canEndLike(
+  { tense, person, state, number }: Parse,
+  host: Host
+): boolean {
+  if (state === "emphatic") {
+    return host.lastLetter === "ܐ";
+  }
+  const hasConsonantalEnding =
+    number === "plural" || (tense === "perfect" && !person?.startsWith("3"));
+  return !hasConsonantalEnding || "ܝܢܬ".includes(host.lastLetter);
+}
+
+function addCellParses(parses: Parse[], cell: Parse, host: Host): void {
+  if (canEndLike(cell, host)) {
+    parses.push(cell);
+  }
+  if (!cell.state) {
+    for (const suffix of host.suffixes) {
+      parses.push({ ...cell, suffix });
+    }
+  } else if (cell.state === "absolute") {
+    for (const enclitic of host.enclitics) {
+      parses.push({ ...cell, enclitic });
+    }
+  }
 }
 
 function listVerbCandidates(entry: VerbEntry, host: Host): Parse[] {
-  const initial = host.letters.charAt(0);
   const parses: Parse[] = [];
-  for (const parse of listVerbParses(entry)) {
-    const isRegular = !(parse.stem && entry.irregularParts?.[parse.stem]);
-    if (isRegular && !canStartWith(parse, initial)) {
-      continue;
-    }
-    parses.push(parse);
-    for (const suffix of parse.state ? [] : host.suffixes) {
-      parses.push({ ...parse, suffix });
-    }
-    for (const enclitic of parse.state === "absolute" ? host.enclitics : []) {
-      parses.push({ ...parse, enclitic });
+  for (const stem of entry.stems) {
+    const groups = getCellGroups(entry, stem).filter((group) =>
+      canStartLike(entry, group, host)
+    );
+    for (const { cells } of groups) {
+      for (const cell of cells) {
+        addCellParses(parses, cell, host);
+      }
     }
   }
   return parses;
 }
 
-/** A superset of the parses in which `entry` is spelt like `host`. Inflects nothing. */
+/** A superset of the parses in which `entry` is spelt like `host`. */
 export function listCandidateParses(entry: LexiconEntry, host: Host): Parse[] {
   if (entry.partOfSpeech === "verb") {
     return listVerbCandidates(entry, host);

@@ -1,61 +1,120 @@
 import type { LexiconEntry } from "@/lib/morphology/entry";
+import type { NominalEntry } from "@/lib/morphology/nominal/types";
+import type { VerbEntry } from "@/lib/morphology/verb/types";
+import { extractSkeleton } from "./skeleton";
 
-/** Entries by the skeleton of each Syriac string that they state. */
-export type EntryIndex = Map<string, LexiconEntry[]>;
+type EntriesByKey = Map<string, LexiconEntry[]>;
 
-/** Marks, and the letters that inflection adds, drops or assimilates: ܐ ܗ ܘ ܝ ܢ ܬ. */
-const UNSTABLE_CHARACTERS_PATTERN = /[^ܒܓܕܙܚܛܟܠܡܣܥܦܨܩܪܫ]+/g;
-/** A geminate radical, or the taw of an Eth- stem as it is written after zayn or sadhe. */
-const REDUNDANT_LETTERS_PATTERN = /(ܙ)[ܙܕ]+|(ܨ)[ܨܛ]+|(.)\3+/g;
-const SYRIAC_INITIAL_PATTERN = /^[ܐ-ܬ]/;
-
-/** The letters that all forms of a word share, apart from a prefixed mim and a suffixed kaph. */
-function extractSkeleton(text: string): string {
-  return text
-    .replace(UNSTABLE_CHARACTERS_PATTERN, "")
-    .replace(REDUNDANT_LETTERS_PATTERN, "$1$2$3");
+export interface EntryIndex {
+  /** Keyed by the first letter, which no ending changes, and the skeleton of the stem. */
+  nominals: EntriesByKey;
+  /** Keyed by the skeleton of the root. */
+  verbs: EntriesByKey;
 }
+
+const PREFIX_PATTERN = /^[ܡܢ]?ܬ?/;
+const ENDING_LETTERS = "ܗܟܢܬ";
+/** The taw of an Eth- stem as it is written after a sibilant: ܐܫܬܡܥ, ܐܙܕܩܦ. */
+const INFIXED_TAW_PATTERN = /^(.[ܙܣܨܫ])[ܕܛܬ]/;
 
 /** Walks every field, so that an irregular stem is indexed wherever an entry states it. */
 function collectSyriacTexts(fields: object, texts: string[]): string[] {
   for (const value of Object.values(fields)) {
-    if (typeof value === "string" && SYRIAC_INITIAL_PATTERN.test(value)) {
+    if (typeof value === "string" && value >= "ܐ") {
       texts.push(value);
-    } else if (typeof value === "object" && value !== null) {
+    } else if (typeof value === "object" && value && !("en" in value)) {
       collectSyriacTexts(value, texts);
     }
   }
   return texts;
 }
 
+function addEntry(
+  entriesByKey: EntriesByKey,
+  key: string,
+  entry: LexiconEntry
+): void {
+  const entries = entriesByKey.get(key);
+  if (entries) {
+    entries.push(entry);
+  } else {
+    entriesByKey.set(key, [entry]);
+  }
+}
+
+function addVerb(verbs: EntriesByKey, entry: VerbEntry): void {
+  const { root, quadriliteralRoot, irregularParts } = entry;
+  addEntry(verbs, extractSkeleton(root), entry);
+  // A first nun assimilates after a prefix.
+  if (root.startsWith("ܢ")) {
+    addEntry(verbs, extractSkeleton(root.slice(1)), entry);
+  }
+  if (quadriliteralRoot) {
+    addEntry(verbs, extractSkeleton(quadriliteralRoot), entry);
+  }
+  for (const text of irregularParts
+    ? collectSyriacTexts(irregularParts, [])
+    : []) {
+    addEntry(verbs, extractSkeleton(text).replace(PREFIX_PATTERN, ""), entry);
+  }
+}
+
+function addNominal(nominals: EntriesByKey, entry: NominalEntry): void {
+  for (const text of collectSyriacTexts(entry, [])) {
+    const skeleton = extractSkeleton(text);
+    // The absolute state drops a feminine taw.
+    const stem = skeleton.endsWith("ܬ") ? skeleton.slice(0, -1) : skeleton;
+    addEntry(nominals, text[0] + stem, entry);
+  }
+}
+
 export function buildEntryIndex(entries: LexiconEntry[]): EntryIndex {
-  const index: EntryIndex = new Map();
+  const index: EntryIndex = { nominals: new Map(), verbs: new Map() };
   for (const entry of entries) {
-    for (const text of collectSyriacTexts(entry, [])) {
-      const skeleton = extractSkeleton(text);
-      const bucket = index.get(skeleton);
-      if (!bucket) {
-        index.set(skeleton, [entry]);
-      } else if (bucket.at(-1) !== entry) {
-        bucket.push(entry);
-      }
+    if (entry.partOfSpeech === "verb") {
+      addVerb(index.verbs, entry);
+    } else {
+      addNominal(index.nominals, entry);
     }
   }
   return index;
 }
 
+/** `skeleton`, and what remains as each letter that an ending can add is removed. */
+function listStems(skeleton: string): string[] {
+  const stems = [skeleton];
+  let stem = skeleton;
+  while (stem && ENDING_LETTERS.includes(stem.slice(-1))) {
+    stem = stem.slice(0, -1);
+    stems.push(stem);
+  }
+  return stems;
+}
+
+function listRoots(letters: string): string[] {
+  const skeleton = extractSkeleton(letters);
+  const [prefix = ""] = PREFIX_PATTERN.exec(skeleton) ?? [];
+  const roots: string[] = [];
+  for (let start = 0; start <= prefix.length; start += 1) {
+    roots.push(...listStems(skeleton.slice(start)));
+  }
+  return roots;
+}
+
 /** A superset of the entries that have a form spelt `letters`. Inflects nothing. */
 export function findCandidateEntries(
-  index: EntryIndex,
+  { nominals, verbs }: EntryIndex,
   letters: string
 ): LexiconEntry[] {
-  const skeleton = extractSkeleton(letters);
-  const skeletons = [skeleton];
-  if (letters.startsWith("ܡ")) {
-    skeletons.push(skeleton.slice(1));
+  const roots = listRoots(letters);
+  if (INFIXED_TAW_PATTERN.test(letters)) {
+    roots.push(...listRoots(letters.replace(INFIXED_TAW_PATTERN, "$1")));
   }
-  if (skeleton.endsWith("ܟ")) {
-    skeletons.push(...skeletons.map((item) => item.slice(0, -1)));
-  }
-  return [...new Set(skeletons.flatMap((item) => index.get(item) ?? []))];
+  const stems = listStems(extractSkeleton(letters));
+  return [
+    ...new Set([
+      ...stems.flatMap((stem) => nominals.get(letters[0] + stem) ?? []),
+      ...roots.flatMap((root) => verbs.get(root) ?? []),
+    ]),
+  ];
 }

@@ -2,12 +2,16 @@ import type { LexiconEntry, WordForm } from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
 import type { Parse, Proclitic } from "@/lib/morphology/parse";
 import { attachProclitics } from "@/lib/morphology/proclitics";
-import { createHost, type Host, listCandidateParses } from "./candidate-parses";
+import { listCandidateParses } from "./candidate-parses";
 import { type EntryIndex, findCandidateEntries } from "./entry-index";
+import { createHost, type Host } from "./host";
 import { listProcliticSplits } from "./proclitic-splits";
 
 /** A narrower and faster class than \p{M}, since generated forms have only these marks. */
 const GENERATED_MARKS_PATTERN = /[\u0307\u0308\u0331\u0730-\u073D]/g;
+
+/** A letter with seyame and a vowel. */
+const MAX_MARKED_LETTER_LENGTH = 3;
 
 /** The prepositions beth and lamadh govern no finite verb, personal pronoun or conjunction. */
 function acceptsProclitics(
@@ -32,15 +36,15 @@ function findEntryForms(
   proclitics: Proclitic[]
 ): WordForm[] {
   const isSpeltLikeHost = (text: string) =>
-    text[0] === host.letters[0] &&
+    text.includes(host.lastLetter, text.length - MAX_MARKED_LETTER_LENGTH) &&
     text.replace(GENERATED_MARKS_PATTERN, "") === host.letters;
   const forms: WordForm[] = [];
   for (const hostParse of listCandidateParses(entry, host)) {
+    if (!acceptsProclitics(entry, hostParse, proclitics)) {
+      continue;
+    }
     const texts = inflectEntry(entry, hostParse).filter(isSpeltLikeHost);
-    if (
-      texts.length === 0 ||
-      !acceptsProclitics(entry, hostParse, proclitics)
-    ) {
+    if (texts.length === 0) {
       continue;
     }
     const parse =
