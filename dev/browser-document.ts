@@ -14,6 +14,13 @@ export function adaptBrowserDocument(): void {
   const styleElement = document.createElement("style");
   styleElement.textContent = PHONE_STYLES;
   document.head.append(styleElement);
+  // On a phone, a touch on a key does not take the focus from the text input.
+  document.addEventListener("mousedown", (event) => {
+    if ((event.target as Element).closest('[data-testid="syriac-keyboard"]')) {
+      event.preventDefault();
+    }
+  });
+
   i18n.on("change", () => {
     document.documentElement.lang = i18n.locale;
   });

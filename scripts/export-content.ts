@@ -5,7 +5,9 @@ import {
   getQuestionIds,
 } from "@/content/course";
 import { getLayout } from "@/content/layouts/layouts";
+import { getLayout } from "@/content/layouts/layouts";
 import { LOCALES } from "@/lib/locale";
+import { LAYOUT_IDS } from "@/lib/schemas/settings";
 import { LAYOUT_IDS } from "@/lib/schemas/settings";
 
 const [localeArgument = "en"] = process.argv.slice(2);
@@ -14,6 +16,7 @@ const locale = LOCALES.find((candidate) => candidate === localeArgument);
 if (locale) {
   const drillTopics = getDrillTopics(locale);
   const content = {
+    layouts: LAYOUT_IDS.map(getLayout),
     layouts: LAYOUT_IDS.map(getLayout),
     drillTopics,
     questions: drillTopics

@@ -26,6 +26,8 @@
       --color-favorite: #c77c0a;
       --color-keyboard: #e7eaf4;
       --color-key: #ffffff;
+      --color-mark-key: #f4f5ff;
+      --color-key-popup: #ffffff;
       --color-function-key: #cfd5e6;
     }
 
@@ -46,6 +48,8 @@
       --color-favorite: #f2b544;
       --color-keyboard: #0f1428;
       --color-key: #283051;
+      --color-mark-key: #262e5e;
+      --color-key-popup: #3b4570;
       --color-function-key: #1a2039;
     }
   }

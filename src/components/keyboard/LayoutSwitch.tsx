@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import type { LayoutId } from "@/lib/schemas/settings";
+import { LAYOUT_IDS, type LayoutId } from "@/lib/schemas/settings";
+import { LAYOUT_NAMES } from "./layout-names";
 
 interface LayoutSwitchProps {
   onChange: (layoutId: LayoutId) => void;
@@ -18,11 +19,10 @@ export function LayoutSwitch({
     <SegmentedControl
       label={t`Keyboard layout`}
       onChange={onChange}
-      segments={[
-        { value: "quick", label: t`Quick` },
-        { value: "universal", label: t`Universal` },
-        { value: "arabic", label: t`Arabic` },
-      ]}
+      segments={LAYOUT_IDS.map((layoutId) => ({
+        value: layoutId,
+        label: t(LAYOUT_NAMES[layoutId]),
+      }))}
       value={value}
     />
   );

@@ -1,0 +1,107 @@
+import { cva } from "class-variance-authority";
+import { memo, type ReactNode } from "react";
+import { Text, View } from "react-native";
+import { getCharacterName } from "@/content/layouts/character-names";
+import { findKeyCaption, WORD_LABELS } from "@/content/layouts/key-labels";
+import type { KeyActions } from "@/hooks/use-keyboard-controller";
+import { getCapSize } from "@/lib/keyboard/geometry";
+import type { PositionedKey } from "@/lib/keyboard/types";
+import type { Locale } from "@/lib/locale";
+import type { LayoutId } from "@/lib/schemas/settings";
+import { isCombiningMark } from "@/lib/syriac/characters";
+import type { ScriptStyle } from "@/lib/syriac/script-style";
+import { KeyButton } from "./KeyButton";
+import { KeyGlyph } from "./KeyGlyph";
+
+const GLYPH_TONES = {
+  letter: "default",
+  mark: "primary",
+  primary: "onPrimary",
+} as const;
+const MAX_CAPTION_FONT_SIZE = 11;
+const SOUND_TO_CAP_WIDTH_RATIO = 0.36;
+const WORD_TO_CAP_WIDTH_RATIO = 0.29;
+
+const captionVariants = cva("", {
+  variants: {
+    variant: {
+      letter: "text-muted-foreground",
+      mark: "font-semibold text-primary",
+      primary: "font-semibold text-primary-foreground",
+    },
+    position: {
+      corner: "absolute top-px left-[3px] leading-[13px]",
+      top: "absolute inset-x-0 top-px text-center leading-[13px]",
+    },
+  },
+});
+
+interface CharacterKeyProps {
+  actions: KeyActions;
+  isHighlighted: boolean;
+  layoutId: LayoutId;
+  locale: Locale;
+  positionedKey: Extract<PositionedKey, { kind: "character" }>;
+  scriptStyle: ScriptStyle;
+}
+
+export const CharacterKey = memo(function CharacterKey({
+  positionedKey,
+  actions,
+  layoutId,
+  locale,
+  scriptStyle,
+  isHighlighted,
+}: CharacterKeyProps): ReactNode {
+  const { codepoint, longPress } = positionedKey.definition;
+  const capSize = getCapSize(positionedKey.frame);
+  const restingVariant = isCombiningMark(codepoint) ? "mark" : "letter";
+  const variant = isHighlighted ? "primary" : restingVariant;
+  const wordLabel = WORD_LABELS[codepoint]?.[locale];
+  const caption = wordLabel ?? findKeyCaption(codepoint, layoutId, locale);
+  const isSound = caption?.length === 1;
+  const position = isSound ? "corner" : "top";
+  const fontSize = Math.min(
+    MAX_CAPTION_FONT_SIZE,
+    capSize.width *
+      (isSound ? SOUND_TO_CAP_WIDTH_RATIO : WORD_TO_CAP_WIDTH_RATIO)
+  );
+
+  return (
+    <KeyButton
+      actions={actions}
+      alternateActions={longPress.map((alternate) => ({
+        name: alternate,
+        label: getCharacterName(alternate)[locale],
+      }))}
+      isSelected={isHighlighted}
+      label={getCharacterName(codepoint)[locale]}
+      positionedKey={positionedKey}
+      variant={variant}
+    >
+      {caption ? (
+        <Text
+          allowFontScaling={false}
+          className={captionVariants({
+            variant,
+            position: wordLabel ? null : position,
+          })}
+          style={{ fontSize }}
+        >
+          {caption}
+        </Text>
+      ) : null}
+      <KeyGlyph
+        capSize={capSize}
+        character={codepoint}
+        hasCaption={caption !== undefined || restingVariant === "mark"}
+        scriptStyle={scriptStyle}
+        tone={GLYPH_TONES[variant]}
+      />
+      {longPress.length > 0 ? (
+        // A corner, because a dot would be read as a Syriac mark.
+        <View className="absolute top-[3px] right-[3px] size-[6px] rounded-tr-[4px] border-muted-foreground border-t border-r opacity-70" />
+      ) : null}
+    </KeyButton>
+  );
+});

@@ -1,0 +1,43 @@
+import type { Selection } from "./editor-state";
+
+const SETTLE_DURATION_MS = 1000;
+
+/** Separates the user's selection events from late reports of programmatic edits. */
+export interface SelectionFilter {
+  acceptEvent(selection: Selection, timeMs: number): boolean;
+  recordProgrammaticSelection(selection: Selection, timeMs: number): void;
+  /** A touch on the input or a native edit makes events count again. */
+  recordUserInput(): void;
+}
+
+/**
+ * Arrow keys and screen readers move the caret with neither a touch nor an
+ * edit, so events also count again once the input has settled. `expectsEcho`
+ * is true where the input reports programmatic selections (Android): there it
+ * has not settled before it has reported the last one.
+ */
+export function createSelectionFilter(expectsEcho: boolean): SelectionFilter {
+  let pending: { selection: Selection; timeMs: number } | null = null;
+  let isAwaitingEcho = false;
+
+  return {
+    recordProgrammaticSelection(selection, timeMs) {
+      pending = { selection, timeMs };
+      isAwaitingEcho = expectsEcho;
+    },
+    recordUserInput() {
+      pending = null;
+    },
+    acceptEvent({ start, end }, timeMs) {
+      if (pending === null) {
+        return true;
+      }
+      if (isAwaitingEcho) {
+        isAwaitingEcho =
+          start !== pending.selection.start || end !== pending.selection.end;
+        return false;
+      }
+      return timeMs - pending.timeMs >= SETTLE_DURATION_MS;
+    },
+  };
+}
