@@ -2,24 +2,42 @@ import type { TopicDefinition } from "@/lib/course/definitions";
 import { ADJECTIVE_CARDS } from "./grammar/adjectives";
 import { ALPHABET_CARDS } from "./grammar/alphabet";
 import { DEMONSTRATIVE_CARDS } from "./grammar/demonstratives";
+import { ETH_STEM_CARDS } from "./grammar/eth-stems";
 import { NOUN_STATE_CARDS } from "./grammar/noun-states";
 import { NUMBER_CARDS } from "./grammar/numbers";
+import { OBJECT_SUFFIX_CARDS } from "./grammar/object-suffixes";
+import { PAEL_APHEL_CARDS } from "./grammar/pael-aphel";
+import { PARTICIPLE_CARDS } from "./grammar/participles";
+import { PEAL_IMPERFECT_CARDS } from "./grammar/peal-imperfect";
+import { PEAL_PERFECT_CARDS } from "./grammar/peal-perfect";
 import { PREPOSITION_CARDS } from "./grammar/prepositions";
 import { PRONOUN_CARDS } from "./grammar/pronouns";
 import { SUFFIX_CARDS } from "./grammar/suffixes";
+import { listVocabularyCards } from "./grammar/vocabulary";
 import { VOWEL_CARDS } from "./grammar/vowels";
+import { WEAK_VERB_CARDS } from "./grammar/weak-verbs";
 import { listAdjectiveQuestions } from "./questions/adjectives";
 import { listAlphabetQuestions } from "./questions/alphabet";
 import { listDemonstrativeQuestions } from "./questions/demonstratives";
+import { listEthStemQuestions } from "./questions/eth-stems";
 import { listNounStateQuestions } from "./questions/noun-states";
 import { listNumberQuestions } from "./questions/numbers";
+import { listObjectSuffixQuestions } from "./questions/object-suffixes";
+import { listPaelAphelQuestions } from "./questions/pael-aphel";
+import { listParticipleQuestions } from "./questions/participles";
+import { listPealImperfectQuestions } from "./questions/peal-imperfect";
+import { listPealPerfectQuestions } from "./questions/peal-perfect";
 import { listPrepositionQuestions } from "./questions/prepositions";
 import { listPronounQuestions } from "./questions/pronouns";
 import { listSuffixQuestions } from "./questions/suffixes";
+import { listVocabularyQuestions } from "./questions/vocabulary";
 import { listVowelQuestions } from "./questions/vowels";
+import { listWeakVerbQuestions } from "./questions/weak-verbs";
 
 const SCRIPT = { en: "Script", ar: "الكتابة" };
 const NOUNS_AND_PRONOUNS = { en: "Nouns and pronouns", ar: "الأسماء والضمائر" };
+const VERBS = { en: "Verbs", ar: "الأفعال" };
+const VOCABULARY = { en: "Vocabulary", ar: "المفردات" };
 
 /** In teaching order. */
 export const TOPICS: TopicDefinition[] = [
@@ -130,5 +148,95 @@ export const TOPICS: TopicDefinition[] = [
     },
     listCards: () => NUMBER_CARDS,
     listQuestions: listNumberQuestions,
+  },
+  {
+    id: "peal-perfect",
+    groupTitle: VERBS,
+    emblem: "ܟܬܒ",
+    title: { en: "Peal perfect", ar: "الماضي من فْعَل" },
+    summary: { en: "Roots and the past tense", ar: "الجذر وتصريف الماضي" },
+    listCards: () => PEAL_PERFECT_CARDS,
+    listQuestions: listPealPerfectQuestions,
+  },
+  {
+    id: "peal-imperfect",
+    groupTitle: VERBS,
+    emblem: "ܢ",
+    title: { en: "Peal imperfect", ar: "المضارع من فْعَل" },
+    summary: {
+      en: "The future, commands and the infinitive",
+      ar: "المستقبل والأمر والمصدر الميمي",
+    },
+    listCards: () => PEAL_IMPERFECT_CARDS,
+    listQuestions: listPealImperfectQuestions,
+  },
+  {
+    id: "participles",
+    groupTitle: VERBS,
+    emblem: "ܗܘܐ",
+    title: { en: "Participles", ar: "اسما الفاعل والمفعول" },
+    summary: {
+      en: "The present and the compound tenses",
+      ar: "الحاضر والأزمنة المركبة",
+    },
+    listCards: () => PARTICIPLE_CARDS,
+    listQuestions: listParticipleQuestions,
+  },
+  {
+    id: "pael-aphel",
+    groupTitle: VERBS,
+    emblem: "ܦܥܠ",
+    title: { en: "Pael and Aphel", ar: "فَعِّل وأَفْعِل" },
+    summary: {
+      en: "The doubled and the causative stem",
+      ar: "وزنا التضعيف والتعدية",
+    },
+    listCards: () => PAEL_APHEL_CARDS,
+    listQuestions: listPaelAphelQuestions,
+  },
+  {
+    id: "eth-stems",
+    groupTitle: VERBS,
+    emblem: "ܐܬ",
+    title: { en: "The Eth- stems", ar: "أوزان المجهول والمطاوعة" },
+    summary: { en: "Passive and reflexive verbs", ar: "إتْفْعِل وإتْفَعَّل وإتَّفْعَل" },
+    listCards: () => ETH_STEM_CARDS,
+    listQuestions: listEthStemQuestions,
+  },
+  {
+    id: "weak-verbs",
+    groupTitle: VERBS,
+    emblem: "ܩܡ",
+    title: { en: "Weak verbs", ar: "الأفعال غير السالمة" },
+    summary: {
+      en: "Roots that lose or change a letter",
+      ar: "المعتل والمهموز والمضاعف والنوني",
+    },
+    listCards: () => WEAK_VERB_CARDS,
+    listQuestions: listWeakVerbQuestions,
+  },
+  {
+    id: "object-suffixes",
+    groupTitle: VERBS,
+    emblem: "ܢܝ",
+    title: { en: "Object suffixes", ar: "ضمائر المفعول" },
+    summary: {
+      en: "“Me”, “him” and “us” on a verb",
+      ar: "اتصال الضمائر بالفعل",
+    },
+    listCards: () => OBJECT_SUFFIX_CARDS,
+    listQuestions: listObjectSuffixQuestions,
+  },
+  {
+    id: "vocabulary",
+    groupTitle: VOCABULARY,
+    emblem: "ܡܠܐ",
+    title: { en: "Core vocabulary", ar: "المفردات الأساسية" },
+    summary: {
+      en: "The words you will meet most, by theme",
+      ar: "أكثر الكلمات ورودًا، بحسب الموضوع",
+    },
+    listCards: listVocabularyCards,
+    listQuestions: listVocabularyQuestions,
   },
 ];

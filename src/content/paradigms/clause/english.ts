@@ -1,18 +1,5 @@
-import type { PersonKey } from "@/lib/morphology/parse";
+import { PERSON_WORDS } from "@/content/paradigms/persons";
 import type { Clause, EnglishVerb } from "./types";
-
-const PRONOUNS: Record<PersonKey, { subject: string; object: string }> = {
-  "3ms": { subject: "he", object: "him" },
-  "3fs": { subject: "she", object: "her" },
-  "2ms": { subject: "you (m. sg.)", object: "you (m. sg.)" },
-  "2fs": { subject: "you (f. sg.)", object: "you (f. sg.)" },
-  "1cs": { subject: "I", object: "me" },
-  "3mp": { subject: "they (m.)", object: "them (m.)" },
-  "3fp": { subject: "they (f.)", object: "them (f.)" },
-  "2mp": { subject: "you (m. pl.)", object: "you (m. pl.)" },
-  "2fp": { subject: "you (f. pl.)", object: "you (f. pl.)" },
-  "1cp": { subject: "we", object: "us" },
-};
 
 const FIRST_WORD_PATTERN = /^\w+/;
 const FINAL_E_PATTERN = /e$/;
@@ -46,8 +33,8 @@ function conjugateVerb(verb: EnglishVerb, { person, tense }: Clause): string {
 
 /** Returns, for example, "she wrote", "he killed her" or "write! (f. sg.)". */
 export function formatEnglishClause(verb: EnglishVerb, clause: Clause): string {
-  const { subject } = PRONOUNS[clause.person];
-  const object = clause.object ? ` ${PRONOUNS[clause.object].object}` : "";
+  const subject = PERSON_WORDS[clause.person].subject.en;
+  const object = clause.object ? ` ${PERSON_WORDS[clause.object].object}` : "";
   const predicate = conjugateVerb(verb, clause) + object;
   if (clause.tense === "imperative" || clause.tense === "prohibition") {
     return subject.replace("you", `${predicate}!`);

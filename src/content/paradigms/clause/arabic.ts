@@ -1,18 +1,6 @@
+import { PERSON_WORDS } from "@/content/paradigms/persons";
 import type { PersonKey } from "@/lib/morphology/parse";
 import type { ArabicVerb, Clause } from "./types";
-
-const PRONOUNS: Record<PersonKey, { subject: string; object: string }> = {
-  "3ms": { subject: "هو", object: "ه" },
-  "3fs": { subject: "هي", object: "ها" },
-  "2ms": { subject: "أنتَ", object: "كَ" },
-  "2fs": { subject: "أنتِ", object: "كِ" },
-  "1cs": { subject: "أنا", object: "ني" },
-  "3mp": { subject: "هم", object: "هم" },
-  "3fp": { subject: "هنّ", object: "هنّ" },
-  "2mp": { subject: "أنتم", object: "كم" },
-  "2fp": { subject: "أنتنّ", object: "كنّ" },
-  "1cp": { subject: "نحن", object: "نا" },
-};
 
 /** `defective` replaces the last letter of a defective verb. */
 interface Endings {
@@ -98,7 +86,7 @@ function conjugateVerb(verb: ArabicVerb, { person, tense }: Clause): string {
 }
 
 function appendObject(verbForm: string, object: PersonKey): string {
-  const suffix = PRONOUNS[object].object;
+  const suffix = PERSON_WORDS[object].arabicSuffix;
   if (verbForm.endsWith("وا")) {
     return verbForm.slice(0, -1) + suffix;
   }
@@ -107,7 +95,7 @@ function appendObject(verbForm: string, object: PersonKey): string {
 
 /** The subject pronoun is always present, because تكتبُ alone is ambiguous. */
 export function formatArabicClause(verb: ArabicVerb, clause: Clause): string {
-  const { subject } = PRONOUNS[clause.person];
+  const subject = PERSON_WORDS[clause.person].subject.ar;
   const verbForm = conjugateVerb(verb, clause);
   const predicate = clause.object
     ? appendObject(verbForm, clause.object)
