@@ -58,7 +58,7 @@ export const PEAL_IMPERFECT_CARDS: CardDefinition[] = [
     build: () => ({
       body: {
         en: "Most verbs have *o* in the imperfect. Verbs with *e* in the perfect usually have *a*, as do most that end in heth, ʿe or rish.\n\nThe two strong verbs “make” and “buy” have *e*. Learn each verb’s imperfect together with its perfect.",
-        ar: "عين المضارع في أكثر الأفعال بالعصاص. وتكون بالفتاح غالبًا إذا كان الماضي بالرباص، أو كانت لام الفعل حيث أو عي أو ريش، كما في «يفتَح» و«يسمَع».\n\nوهي بالرباص في فعلين سالمين: «صنع» و«اشترى». فاحفظ مضارع كل فعل مع ماضيه.",
+        ar: "عين المضارع في أكثر الأفعال بالعصاص. وتكون بالفتاح غالبًا إذا كان الماضي بالرباص، أو كانت لام الفعل حرفًا حلقيًا أو راء، كما في «يفتَح» و«يسمَع».\n\nوهي بالرباص في فعلين سالمين: «صنع» و«اشترى». فاحفظ مضارع كل فعل مع ماضيه.",
       },
       table: buildVerbListTable(
         ["kill", "fear", "open", "hear", "make", "buy"],

@@ -86,7 +86,7 @@ function conjugateVerb(verb: ArabicVerb, { person, tense }: Clause): string {
 }
 
 function appendObject(verbForm: string, object: PersonKey): string {
-  const suffix = PERSON_WORDS[object].arabicSuffix;
+  const suffix = object === "1cs" ? "ني" : PERSON_WORDS[object].arabicSuffix;
   if (verbForm.endsWith("وا")) {
     return verbForm.slice(0, -1) + suffix;
   }
