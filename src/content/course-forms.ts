@@ -7,6 +7,7 @@ import { createQuestionId } from "@/lib/course/render";
 import { LOCALES } from "@/lib/locale";
 import type { ShownForm } from "@/lib/morphology/entry";
 import { TOPICS } from "./topics";
+import { listTypingForms } from "./typing/examples";
 
 function locateForms(
   texts: (CourseText | undefined)[],
@@ -47,8 +48,9 @@ function listQuestionForms(
 
 /** Builds the whole course, so it is for scripts and tests only. */
 export function listShownForms(): ShownForm[] {
-  return TOPICS.flatMap(({ id, listCards, listQuestions }) => [
+  const courseForms = TOPICS.flatMap(({ id, listCards, listQuestions }) => [
     ...listCards().flatMap((card) => listCardForms(id, card)),
     ...listQuestions().flatMap((question) => listQuestionForms(id, question)),
   ]);
+  return [...courseForms, ...listTypingForms()];
 }

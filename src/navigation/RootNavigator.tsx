@@ -20,6 +20,9 @@ import { SessionResultScreen } from "@/screens/SessionResultScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
 import { SourceFormScreen } from "@/screens/SourceFormScreen";
 import { SourcesScreen } from "@/screens/SourcesScreen";
+import { TypingLessonScreen } from "@/screens/TypingLessonScreen";
+import { TypingLessonsScreen } from "@/screens/TypingLessonsScreen";
+import { TypingResultScreen } from "@/screens/TypingResultScreen";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -73,6 +76,20 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen
           getComponent={() => MistakeDetailScreen}
           name="MistakeDetail"
+        />
+        <Stack.Screen
+          getComponent={() => TypingLessonsScreen}
+          name="TypingLessons"
+        />
+        <Stack.Screen
+          getComponent={() => TypingLessonScreen}
+          name="TypingLesson"
+          // The back swipe would compete with a slide across the keys.
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          getComponent={() => TypingResultScreen}
+          name="TypingResult"
         />
       </Stack.Navigator>
     </NavigationContainer>

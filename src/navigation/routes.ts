@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { LessonOutcome } from "@/lib/typing/result";
 
 // biome-ignore lint/style/useConsistentTypeDefinitions: React Navigation requires a type alias.
 export type TabParamList = {
@@ -25,6 +26,9 @@ export type StackParamList = {
   SessionResult: { sessionId: string };
   Mistakes: undefined;
   MistakeDetail: { questionId: string };
+  TypingLessons: undefined;
+  TypingLesson: { lessonId: string };
+  TypingResult: LessonOutcome;
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

@@ -7,6 +7,7 @@ import { ResumeDialog } from "@/components/drills/ResumeDialog";
 import { TopicList, type TopicStatus } from "@/components/grammar/TopicList";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
+import { TypingPracticeCard } from "@/components/typing/TypingPracticeCard";
 import { LinkCard } from "@/components/ui/link-card";
 import { IconTile } from "@/components/ui/tile";
 import { getQuestionIds } from "@/content/course";
@@ -62,6 +63,7 @@ export function DrillsScreen(): ReactNode {
           tile={<IconTile icon="refresh" tone="destructive" />}
           title={t`Mistakes (${openCount})`}
         />
+        <TypingPracticeCard />
         <TopicList
           getTopicStatus={getTopicStatus}
           onTopicPress={launcher.requestTopicSession}

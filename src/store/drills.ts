@@ -23,6 +23,7 @@ import {
 } from "@/lib/schemas/drills";
 import { createListFormat } from "@/lib/storage/list-format";
 import { createCollection } from "./persistence/collection";
+import { resetTypingProgressAtom } from "./typing";
 
 // A full list is about 1 MB. Serializing it in the next task lets an answer's feedback be drawn first.
 const ATTEMPTS_WRITE_DELAY_MS = 1;
@@ -142,4 +143,5 @@ export const resetDrillProgressAtom = atom(null, (_get, set) => {
   set(storedMistakesAtom, []);
   set(sessionsCollection.isClearedAtom, true);
   set(sessionsAtom, []);
+  set(resetTypingProgressAtom);
 });

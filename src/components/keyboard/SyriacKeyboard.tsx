@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { getLayout } from "@/content/layouts/layouts";
@@ -77,7 +77,9 @@ function KeyGrid({
 }
 
 /** The on-screen keyboard in the active layout. It must not be inside a ScrollView. */
-export function SyriacKeyboard(props: SyriacKeyboardProps): ReactNode {
+export const SyriacKeyboard = memo(function SyriacKeyboard(
+  props: SyriacKeyboardProps
+): ReactNode {
   const layoutId = useAtomValue(activeLayoutIdAtom);
   const windowSize = useWindowDimensions();
   const [width, setWidth] = useState(windowSize.width);
@@ -101,4 +103,4 @@ export function SyriacKeyboard(props: SyriacKeyboardProps): ReactNode {
       />
     </DirectionScope>
   );
-}
+});

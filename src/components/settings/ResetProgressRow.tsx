@@ -33,7 +33,7 @@ export function ResetProgressRow(): ReactNode {
       />
       <Dialog
         isOpen={isConfirming}
-        message={t`This permanently deletes your answers, mistakes and drill sessions. History, Favorites and sources stay.`}
+        message={t`This permanently deletes your answers, mistakes, drill sessions and typing practice results. History, Favorites and sources stay.`}
         onClose={closeDialog}
         title={t`Reset drill progress?`}
       >

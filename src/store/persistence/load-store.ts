@@ -10,6 +10,7 @@ import { grammarProgressCollection } from "@/store/grammar";
 import { entriesCollection } from "@/store/lookup-entries";
 import { settingsCollection } from "@/store/settings";
 import { sourcesCollection } from "@/store/sources";
+import { typingCollection } from "@/store/typing";
 import {
   type PersistenceContext,
   persistCollection,
@@ -37,6 +38,7 @@ export async function loadStore(
     persistCollection(mistakesCollection, context),
     persistCollection(sessionsCollection, context),
     persistCollection(grammarProgressCollection, context),
+    persistCollection(typingCollection, context),
   ]);
 
   return {
