@@ -5,9 +5,7 @@ import {
   getQuestionIds,
 } from "@/content/course";
 import { getLayout } from "@/content/layouts/layouts";
-import { getLayout } from "@/content/layouts/layouts";
 import { LOCALES } from "@/lib/locale";
-import { LAYOUT_IDS } from "@/lib/schemas/settings";
 import { LAYOUT_IDS } from "@/lib/schemas/settings";
 
 const [localeArgument = "en"] = process.argv.slice(2);

@@ -193,25 +193,25 @@ describe.each(LOCALES)("the course in %s", (locale) => {
   it("interpolates no object or missing value", () => {
     expect(findTexts(/undefined|\[object|NaN|“”|«»|\*-?\*| {2}/)).toEqual([]);
   });
+});
 
-  it("shows no Syriac word that content:verify does not see", () => {
-    const verifiedSpellings = new Set(
-      listShownForms()
-        .flatMap(({ form }) => [form.text, stripCombiningMarks(form.text)])
-        .flatMap((text) => text.split(" "))
-    );
+it("shows no Syriac word that content:verify does not see", () => {
+  const verifiedSpellings = new Set(
+    listShownForms()
+      .flatMap(({ form }) => [form.text, stripCombiningMarks(form.text)])
+      .flatMap((text) => text.split(" "))
+  );
 
-    const words = listTexts(locale).flatMap(
-      (text) => text.replace(HARD_SOFT_DOTS, "").match(SYRIAC_WORD) ?? []
-    );
+  const words = LOCALES.flatMap(listTexts).flatMap(
+    (text) => text.replace(HARD_SOFT_DOTS, "").match(SYRIAC_WORD) ?? []
+  );
 
-    expect(
-      words.filter(
-        (word) =>
-          !(verifiedSpellings.has(word) || VOWEL_CARD_SYLLABLES.includes(word))
-      )
-    ).toEqual([]);
-  });
+  expect(
+    words.filter(
+      (word) =>
+        !(verifiedSpellings.has(word) || VOWEL_CARD_SYLLABLES.includes(word))
+    )
+  ).toEqual([]);
 });
 
 it("has at least 80 cards", () => {

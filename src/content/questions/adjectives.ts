@@ -19,7 +19,11 @@ import type {
   QuestionContent,
   QuestionDefinition,
 } from "@/lib/course/definitions";
-import { buildOptions, buildParadigmTable } from "@/lib/course/paradigm";
+import {
+  buildOptions,
+  buildParadigmTable,
+  markDistractorOnly,
+} from "@/lib/course/paradigm";
 import { listParseQuestions, listPhraseQuestions } from "./translations";
 
 /** Nouns whose ending suggests the other gender. */
@@ -104,7 +108,9 @@ export function listAdjectiveQuestions(): QuestionDefinition[] {
     ...listPhraseQuestions("genitive", GENITIVE_ROWS),
     ...listPhraseQuestions(
       "anticipation",
-      listPhraseRows("anticipation", PEOPLE)
+      markDistractorOnly(listPhraseRows("anticipation", PEOPLE), [
+        "anticipation-feminine-plural",
+      ])
     ),
   ];
 }
