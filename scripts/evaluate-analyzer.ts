@@ -7,7 +7,7 @@ import { readRunningWords, readTsv } from "./sedra/read-tsv";
 const MIN_LISTED_SHARE = 0.9;
 const MIN_FIRST_SHARE = 0.95;
 
-/** A distinct vocalised word of the text, with the headwords under which Sedra files it. */
+/** A distinct vocalized word of the text, with the headwords under which Sedra files it. */
 interface Sample {
   expectedLemmas: Set<string>;
   tokenCount: number;
@@ -24,10 +24,10 @@ function buildFormKey(word: string): string {
 
 function readSamples(referenceDirectory: string): Sample[] {
   const lemmasByKey = new Map<string, Set<string>>();
-  for (const { vocalised = "", lexeme = "" } of readTsv(
+  for (const { vocalised: vocalized = "", lexeme = "" } of readTsv(
     join(referenceDirectory, "nt-forms.tsv")
   )) {
-    const key = buildFormKey(vocalised);
+    const key = buildFormKey(vocalized);
     lemmasByKey.set(
       key,
       (lemmasByKey.get(key) ?? new Set<string>()).add(

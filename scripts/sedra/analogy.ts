@@ -1,6 +1,7 @@
 import type { WordForm } from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
-import type { VerbEntry } from "@/lib/morphology/verb/types";
+import type { Parse } from "@/lib/morphology/parse";
+import { endsInGuttural } from "@/lib/morphology/verb/sound-rules";
 import { getVerbClass } from "@/lib/morphology/verb/verb-class";
 import { SEYAME } from "@/lib/syriac/characters";
 import { isAttested } from "./attestation";
@@ -9,10 +10,14 @@ import type { Reference } from "./reference";
 
 /** How many unchanged characters before an ending must have the same syllable shape. */
 const CONTEXT_LENGTH = 3;
-const GUTTURAL_FINAL_PATTERN = /[ܐܗܚܥܪ]$/;
+const VOWEL_LETTER_PATTERN = /(?<=u)ܘ|(?<=i)ܝ/g;
+const SHORT_FINAL_VOWEL_PATTERN = /[ae]3/;
 
 /** The class, and the form with each radical replaced by its position: "1a2e3ܬ". */
-function describeVerbRule(entry: VerbEntry, { text, parse }: WordForm): string {
+function describeVerbPattern({ text, entry, parse }: WordForm): string | null {
+  if (entry.partOfSpeech !== "verb") {
+    return null;
+  }
   const isQuadriliteral =
     parse.stem === "quadriliteral" || parse.stem === "ethQuadriliteral";
   const root = (isQuadriliteral && entry.quadriliteralRoot) || entry.root;
@@ -30,26 +35,58 @@ function describeVerbRule(entry: VerbEntry, { text, parse }: WordForm): string {
       searchStart = index + 1;
     }
   }
-  return [
-    getVerbClass(entry),
-    GUTTURAL_FINAL_PATTERN.test(root),
-    characters.join(""),
-  ].join(" ");
+  const pattern = characters.join("");
+  // A final guttural matters only to a short vowel directly before it.
+  const isLowered =
+    SHORT_FINAL_VOWEL_PATTERN.test(pattern) && endsInGuttural(root);
+  return `${getVerbClass(entry)} ${isLowered} ${pattern}`;
 }
 
-/** The change from the lemma, or for a plural from the emphatic plural: "VCC āܐ > eܗ". */
-function describeNominalRule({ text, entry, parse }: WordForm): string | null {
-  const isBuiltOnPlural =
-    parse.number === "plural" && (parse.suffix || parse.state !== "emphatic");
-  const [emphaticPlural] = inflectEntry(entry, {
-    gender: parse.gender,
-    number: "plural",
-    state: "emphatic",
-  });
+/** The cell that `parse` is built on: the principal part of a tense, or the emphatic plural. */
+function getBaseParse({
+  stem,
+  tense,
+  person,
+  gender,
+  number,
+  state,
+  suffix,
+}: Parse): Parse | null {
+  if (tense && person) {
+    return { stem, tense, person: tense === "imperative" ? "2ms" : "3ms" };
+  }
+  if (tense) {
+    return gender
+      ? { stem, tense, gender: "masculine", number: "singular" }
+      : { stem, tense };
+  }
+  return number === "plural" && (suffix || state !== "emphatic")
+    ? { gender, number, state: "emphatic" }
+    : null;
+}
+
+function findBaseForm({ entry, parse }: WordForm): WordForm | null {
+  const baseParse = getBaseParse(parse);
+  const [text] = baseParse ? inflectEntry(entry, baseParse) : [];
+  return baseParse && text ? { text, entry, parse: baseParse } : null;
+}
+
+/** The last sounds of a stem as consonants and vowels, with the taw of a feminine plural kept apart: "CVܬ". */
+function describeStemShape(stemKey: string): string {
+  const sounds = [...stemKey.replace(VOWEL_LETTER_PATTERN, "")];
+  const shape = sounds
+    .slice(-CONTEXT_LENGTH)
+    .map((sound) => (isVowel(sound) ? "V" : "C"))
+    .join("");
+  return stemKey.endsWith("āܬ") ? `${shape.slice(0, -1)}ܬ` : shape;
+}
+
+/** The change from the base form, or else from the lemma: "VCC āܐ > eܗ". */
+function describeEnding(form: WordForm): string | null {
   const source = buildComparisonKey(
-    (isBuiltOnPlural && emphaticPlural) || entry.lemma
+    findBaseForm(form)?.text ?? form.entry.lemma
   );
-  const target = buildComparisonKey(text);
+  const target = buildComparisonKey(form.text);
   if (source === target) {
     return null;
   }
@@ -57,9 +94,7 @@ function describeNominalRule({ text, entry, parse }: WordForm): string | null {
   while (source[sharedLength] === target[sharedLength]) {
     sharedLength += 1;
   }
-  const shape = [...source.slice(0, sharedLength).slice(-CONTEXT_LENGTH)]
-    .map((character) => (isVowel(character) ? "V" : "C"))
-    .join("");
+  const shape = describeStemShape(source.slice(0, sharedLength));
   const sourceTail = source.slice(sharedLength);
   const change = [...`${sourceTail} > ${target.slice(sharedLength)}`].map(
     (character) => {
@@ -72,16 +107,11 @@ function describeNominalRule({ text, entry, parse }: WordForm): string | null {
   return `${shape} ${change.join("")}`;
 }
 
-function describeRule(form: WordForm): string | null {
-  return form.entry.partOfSpeech === "verb"
-    ? describeVerbRule(form.entry, form)
-    : describeNominalRule(form);
-}
-
-/** An attested form of another word with the same parse and the same pattern as `form`. */
-export function findAnalogousForm(
+/** An attested form of another word with the parse of `form`, which `describeRule` describes alike. */
+function findFormWithRule(
   form: WordForm,
-  reference: Reference
+  reference: Reference,
+  describeRule: (form: WordForm) => string | null
 ): WordForm | undefined {
   const rule = describeRule(form);
   if (!rule) {
@@ -102,4 +132,26 @@ export function findAnalogousForm(
         describeRule(other) === rule &&
         isAttested(other, reference)
     );
+}
+
+/**
+ * Finds the whole pattern of a verb form on another verb of its class, or else
+ * its ending on another word. An ending proves nothing about an unsupported principal part.
+ */
+export function findAnalogousForm(
+  form: WordForm,
+  reference: Reference
+): WordForm | undefined {
+  const patternForm = findFormWithRule(form, reference, describeVerbPattern);
+  if (patternForm) {
+    return patternForm;
+  }
+  const principalPart = form.parse.tense ? findBaseForm(form) : null;
+  const isBaseSupported =
+    !principalPart ||
+    isAttested(principalPart, reference) ||
+    findFormWithRule(principalPart, reference, describeVerbPattern);
+  return isBaseSupported
+    ? findFormWithRule(form, reference, describeEnding)
+    : undefined;
 }

@@ -62,6 +62,9 @@ export function isAttested(form: WordForm, reference: Reference): boolean {
   return listCellForms(form, reference).some(
     ({ text, procliticCount }) =>
       text.includes(SEYAME) === form.text.includes(SEYAME) &&
-      buildComparisonKey(text, procliticCount) === key
+      // Sedra counts the preposition of ܠܶܗ and ܒܶܗ among the proclitics.
+      [procliticCount, 0].some(
+        (count) => buildComparisonKey(text, count) === key
+      )
   );
 }

@@ -15,7 +15,7 @@ export function buildComparisonKey(text: string, procliticCount = 0): string {
   );
 }
 
-/** The vocalised proclitics of `text`, and whether the next letter has a vowel, which decides theirs. */
+/** The vocalized proclitics of `text`, and whether the next letter has a vowel, which decides theirs. */
 export function buildProcliticKey(
   text: string,
   procliticCount: number

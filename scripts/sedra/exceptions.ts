@@ -1,15 +1,6 @@
 import type { Exception } from "./types";
 
-const HOLLOW_HEADWORD_REASON =
-  "Sedra files this hollow verb under its root with waw; the two-letter headword is another, geminate verb.";
-
 export const EXCEPTIONS: Exception[] = [
-  { lemma: "ܚܳܪ", reason: HOLLOW_HEADWORD_REASON },
-  { lemma: "ܚܳܒ", reason: HOLLOW_HEADWORD_REASON },
-  { lemma: "ܨܳܡ", reason: HOLLOW_HEADWORD_REASON },
-  { lemma: "ܫܳܚ", reason: HOLLOW_HEADWORD_REASON },
-  { lemma: "ܕܳܨ", reason: HOLLOW_HEADWORD_REASON },
-  { lemma: "ܚܳܛ", reason: HOLLOW_HEADWORD_REASON },
   {
     lemma: "ܗܳܟܺܝܠ",
     reason: "Sedra has the eastern ē; the western vocalized Peshitta writes i.",
@@ -18,5 +9,35 @@ export const EXCEPTIONS: Exception[] = [
     lemma: "ܥܶܪܒܳܐ",
     reason:
       "Sedra vocalizes only the plural ܥܶܪ̈ܒܶܐ of this noun; the Peshitta has this singular.",
+  },
+  {
+    lemma: "ܩܛܰܠ",
+    text: "ܩܶܛܠܰܬ",
+    reason:
+      "Sedra gives ܩܛܰܠܬ, which is the base of this form before an object suffix.",
+  },
+  {
+    lemma: "ܩܛܰܠ",
+    text: "ܐܶܬܩܛܶܠܘ",
+    reason:
+      "Sedra has a in this one cell; the strong Ethpeel has e there, in Sedra as in the grammars.",
+  },
+  {
+    lemma: "ܝܺܠܶܦ",
+    text: "ܡܺܐܠܰܦ",
+    reason:
+      "Sedra has the defective spelling without alaph; the grammars print the alaph.",
+  },
+  {
+    lemma: "ܫܟܚ",
+    text: "ܐܶܫܟܰܚ",
+    reason:
+      "The forms agree. Sedra tags this verb as a Peal, and the lexica as an Aphel with e.",
+  },
+  {
+    lemma: "ܫܟܚ",
+    text: "ܢܶܫܟܰܚ",
+    reason:
+      "The forms agree. Sedra tags this verb as a Peal, and the lexica as an Aphel with e.",
   },
 ];

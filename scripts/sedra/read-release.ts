@@ -134,7 +134,7 @@ function convertWord(row: WordRow, text: string): ReferenceForm {
   };
 }
 
-/** Reads the lexemes and vocalised forms of the Sedra release in `directory`. */
+/** Reads the lexemes and vocalized forms of the Sedra release in `directory`. */
 export function readRelease(directory: string): ReferenceLexeme[] {
   const lexemesById = new Map<number, ReferenceLexeme>();
   for (const row of z

@@ -1,4 +1,5 @@
 import type { LexiconEntry } from "@/lib/morphology/entry";
+import { getVerbClass } from "@/lib/morphology/verb/verb-class";
 import { stripCombiningMarks } from "@/lib/syriac/characters";
 import { buildComparisonKey } from "./comparison-key";
 import type { ReferenceLexeme, Verdict } from "./types";
@@ -16,7 +17,7 @@ function listKeys({ vocalizedHeadword, forms }: ReferenceLexeme): string[] {
 }
 
 function hasLemma(lexeme: ReferenceLexeme, { lemma }: LexiconEntry): boolean {
-  // A verb without a Peal is filed under its unvocalised root.
+  // A verb without a Peal is filed under its unvocalized root.
   return (
     lemma === lexeme.headword ||
     listKeys(lexeme).includes(buildComparisonKey(lemma))
@@ -36,6 +37,14 @@ function groupLexemes(
   return groups;
 }
 
+/** Sedra files some hollow verbs under their root, and the others under their perfect. */
+function listHeadwords(entry: LexiconEntry): string[] {
+  const letters = stripCombiningMarks(entry.lemma);
+  return entry.partOfSpeech === "verb" && getVerbClass(entry) === "hollow"
+    ? [letters, entry.root]
+    : [letters];
+}
+
 /**
  * Pairs each entry with the lexemes that have its lemma as a form, preferring
  * those whose headword it is. Failing both, the headword's letters alone decide.
@@ -51,9 +60,9 @@ export function buildReference(
     const isVerb = entry.partOfSpeech === "verb";
     const isSameKind = (lexeme: ReferenceLexeme) =>
       (lexeme.isVerb ?? isVerb) === isVerb;
-    const homographs = (
-      byHeadword.get(stripCombiningMarks(entry.lemma)) ?? []
-    ).filter(isSameKind);
+    const homographs = listHeadwords(entry)
+      .flatMap((headword) => byHeadword.get(headword) ?? [])
+      .filter(isSameKind);
     const choices = [
       // The vowels of a verb's headword vary with the stem that a lexicon cites.
       homographs.filter((lexeme) => isVerb || hasLemma(lexeme, entry)),
@@ -67,7 +76,7 @@ export function buildReference(
   return reference;
 }
 
-/** A headword with another number of vowels is another stem, another word or not fully vocalised. */
+/** A headword with another number of vowels is another stem, another word or not fully vocalized. */
 function isComparable(headword: string, lemma: string): boolean {
   return (
     stripCombiningMarks(headword) === stripCombiningMarks(lemma) &&

@@ -6,7 +6,7 @@ export interface ReferenceForm {
   /** Has no `proclitics`; see `procliticCount`. */
   parse: Parse;
   procliticCount: number;
-  /** Vocalised. Seyame, where the form has it, is on any letter. */
+  /** Vocalized. Seyame, where the form has it, is on any letter. */
   text: string;
 }
 

@@ -10,14 +10,14 @@ import type { Verdict } from "./types";
 /** Sedra's use of another spelling of the cell, such as the 3fp perfect without yudh, is no contradiction. */
 function hasAttestedVariant(form: WordForm, reference: Reference): boolean {
   const texts = inflectEntry(form.entry, form.parse);
-  const isSpeltDifferently = (text: string) =>
+  const isSpelledDifferently = (text: string) =>
     stripCombiningMarks(text) !== stripCombiningMarks(form.text) ||
     text.includes(SEYAME) !== form.text.includes(SEYAME);
   return (
     texts.includes(form.text) &&
     texts.some(
       (text) =>
-        isSpeltDifferently(text) && isAttested({ ...form, text }, reference)
+        isSpelledDifferently(text) && isAttested({ ...form, text }, reference)
     )
   );
 }
@@ -37,8 +37,14 @@ function verifyHost(form: WordForm, reference: Reference): Verdict {
     return verifyLemma(form.entry, reference);
   }
   const analogousForm = findAnalogousForm(form, reference);
-  return analogousForm
-    ? { status: "rule attested", evidence: [analogousForm.text] }
+  if (analogousForm) {
+    return { status: "rule attested", evidence: [analogousForm.text] };
+  }
+  const isTaggedPeal =
+    form.parse.stem &&
+    isAttested({ ...form, parse: { ...form.parse, stem: "peal" } }, reference);
+  return isTaggedPeal
+    ? { status: "contradicted", evidence: [`${form.text} as a Peal`] }
     : { status: "unattested", evidence: [] };
 }
 
@@ -85,7 +91,13 @@ export function verifyForm(form: WordForm, reference: Reference): Verdict {
   const procliticCount = form.parse.proclitics?.length ?? 0;
   const isHostSupported =
     hostVerdict.status === "attested" || hostVerdict.status === "rule attested";
-  return procliticCount > 0 && isHostSupported
-    ? verifyProclitics(form, procliticCount, reference)
-    : hostVerdict;
+  if (procliticCount === 0 || !isHostSupported) {
+    return hostVerdict;
+  }
+  const { status, evidence } = verifyProclitics(
+    form,
+    procliticCount,
+    reference
+  );
+  return { status, evidence: [...hostVerdict.evidence, ...evidence] };
 }

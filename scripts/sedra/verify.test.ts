@@ -170,6 +170,16 @@ describe("verifyContent", () => {
     expect(report.failures).toEqual([]);
   });
 
+  it("fails on an exception that covers no contradiction", () => {
+    const exceptions = [{ lemma: "ܟܬܰܒ", reason: "No longer needed." }];
+
+    const report = verifyShownForm(createShownForm("ܟܶܬܒܰܬ", write, SHE), {
+      exceptions,
+    });
+
+    expect(report.failures).toEqual(["unused exception: ܟܬܰܒ"]);
+  });
+
   it("ignores an exception with a blank reason", () => {
     const exceptions = [{ lemma: "ܟܬܰܒ", text: "ܟܶܬܒܶܬ", reason: " " }];
 

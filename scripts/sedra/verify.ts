@@ -88,6 +88,18 @@ function listFailures(
   return failures;
 }
 
+function listUnusedExceptions(
+  exceptions: Exception[],
+  findings: Finding[]
+): string[] {
+  return exceptions
+    .filter(
+      (exception) =>
+        !findings.some((finding) => finding.exception === exception)
+    )
+    .map(({ lemma, text = lemma }) => `unused exception: ${text}`);
+}
+
 /** Classifies each distinct shown form and each lemma of `content` against `lexemes`. */
 export function verifyContent(
   { entries, exceptions, shownForms }: Content,
@@ -121,6 +133,9 @@ export function verifyContent(
   return {
     formFindings,
     lemmaFindings,
-    failures: listFailures(formFindings, lemmaFindings),
+    failures: [
+      ...listFailures(formFindings, lemmaFindings),
+      ...listUnusedExceptions(exceptions, [...formFindings, ...lemmaFindings]),
+    ],
   };
 }

@@ -14,10 +14,12 @@ function listTexts(word: string): string[] {
   return [...new Set(analyzeWord(word).map(({ text }) => text))];
 }
 
+/** Leaves out the bare ܒ and ܠ, which are proclitics and never a host. */
 function createFormArbitrary(): fc.Arbitrary<WordForm> {
   return fc
     .constantFrom(...getLexicon())
-    .chain((entry) => fc.constantFrom(...listEntryForms(entry)));
+    .chain((entry) => fc.constantFrom(...listEntryForms(entry)))
+    .filter(({ text }) => text.length > 1);
 }
 
 function listParses(word: string, { entry }: WordForm): WordForm["parse"][] {

@@ -6,7 +6,7 @@ export type LexiconEntry = VerbEntry | NominalEntry;
 
 export type PartOfSpeech = LexiconEntry["partOfSpeech"];
 
-/** One vocalised form, with the entry and the parse that generate it. */
+/** One vocalized form, with the entry and the parse that generate it. */
 export interface WordForm {
   entry: LexiconEntry;
   parse: Parse;

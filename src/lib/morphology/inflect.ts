@@ -5,7 +5,7 @@ import { attachProclitics } from "./proclitics";
 import { inflectVerb } from "./verb/inflect";
 
 /**
- * Returns the vocalised texts of one cell with `parse.proclitics` attached,
+ * Returns the vocalized texts of one cell with `parse.proclitics` attached,
  * textbook form first, or [] where `entry` has no such cell.
  */
 export function inflectEntry(entry: LexiconEntry, parse: Parse): string[] {

@@ -1,8 +1,15 @@
-import { getEntry } from "@/content/lexicon/lexicon";
+import { getEntry, getLexicon } from "@/content/lexicon/lexicon";
 import type { PartOfSpeech } from "./entry";
 import { inflectEntry } from "./inflect";
 import type { Parse, PersonKey, Tense, VerbStem } from "./parse";
 import { transliterateForm } from "./transliterate";
+
+import {
+  DOUBLED_LETTER_BY_LEMMA,
+  LEMMAS_WITH_LONG_E,
+  LEMMAS_WITH_O,
+  LEMMAS_WITHOUT_DOUBLING,
+} from "./transliteration/lemma-facts";
 
 const EMPHATIC: Parse = { number: "singular", state: "emphatic" };
 
@@ -67,9 +74,25 @@ describe("transliterateForm", () => {
     ["ʾa(n)tton", "ܐܰܢ̱ܬ", "pronoun", { person: "2mp" }],
     ["hennon", "ܗܽܘ", "pronoun", { person: "3mp" }],
     ["(h)w", "ܗܽܘ", "pronoun", { enclitic: "3ms" }],
+    ["ḥdaʿesrē", "ܚܕܰܥܣܰܪ", "numeral", { gender: "feminine" }],
     ["kol", "ܟܽܠ", "particle", {}],
     ["kolleh", "ܟܽܠ", "particle", { suffix: "3ms" }],
   ])("writes the function word %s", (expected, lemma, partOfSpeech, parse) => {
     expect(transliterateCell(lemma, partOfSpeech, parse)).toBe(expected);
+  });
+});
+
+describe("the per-lemma transliteration facts", () => {
+  it("name only lemmas of the lexicon", () => {
+    const lemmas = new Set(getLexicon().map(({ lemma }) => lemma));
+
+    const unknownLemmas = [
+      ...LEMMAS_WITH_O,
+      ...LEMMAS_WITH_LONG_E,
+      ...LEMMAS_WITHOUT_DOUBLING,
+      ...DOUBLED_LETTER_BY_LEMMA.keys(),
+    ].filter((lemma) => !lemmas.has(lemma));
+
+    expect(unknownLemmas).toEqual([]);
   });
 });

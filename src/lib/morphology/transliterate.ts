@@ -102,7 +102,7 @@ function transliterateWord(
 }
 
 /**
- * The academic transliteration of `form`: no spirantisation, silent letters in
+ * The academic transliteration of `form`: no spirantization, silent letters in
  * parentheses, and a hyphen after each proclitic, as in wa-l-malk(y).
  */
 export function transliterateForm(form: WordForm): string {

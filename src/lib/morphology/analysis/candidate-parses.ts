@@ -113,7 +113,7 @@ function listVerbCandidates(entry: VerbEntry, host: Host): Parse[] {
   return parses;
 }
 
-/** A superset of the parses in which `entry` is spelt like `host`. */
+/** A superset of the parses in which `entry` is spelled like `host`. */
 export function listCandidateParses(entry: LexiconEntry, host: Host): Parse[] {
   if (entry.partOfSpeech === "verb") {
     return listVerbCandidates(entry, host);

@@ -101,7 +101,7 @@ function listRoots(letters: string): string[] {
   return roots;
 }
 
-/** A superset of the entries that have a form spelt `letters`. Inflects nothing. */
+/** A superset of the entries that have a form spelled `letters`. Inflects nothing. */
 export function findCandidateEntries(
   { nominals, verbs }: EntryIndex,
   letters: string

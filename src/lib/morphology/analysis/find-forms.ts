@@ -35,7 +35,7 @@ function findEntryForms(
   host: Host,
   proclitics: Proclitic[]
 ): WordForm[] {
-  const isSpeltLikeHost = (text: string) =>
+  const isSpelledLikeHost = (text: string) =>
     text.includes(host.lastLetter, text.length - MAX_MARKED_LETTER_LENGTH) &&
     text.replace(GENERATED_MARKS_PATTERN, "") === host.letters;
   const forms: WordForm[] = [];
@@ -43,7 +43,7 @@ function findEntryForms(
     if (!acceptsProclitics(entry, hostParse, proclitics)) {
       continue;
     }
-    const texts = inflectEntry(entry, hostParse).filter(isSpeltLikeHost);
+    const texts = inflectEntry(entry, hostParse).filter(isSpelledLikeHost);
     if (texts.length === 0) {
       continue;
     }

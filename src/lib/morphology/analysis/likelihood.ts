@@ -96,7 +96,7 @@ function getProcliticCost({ entry, parse }: WordForm): number {
     : cost;
 }
 
-/** Seyame and the feminine dot are usual even in unvocalised text, so their absence is evidence too. */
+/** Seyame and the feminine dot are usual even in unvocalized text, so their absence is evidence too. */
 function getMarkCost(text: string, word: string): number {
   let cost = 0;
   if (text.includes(SEYAME) !== word.includes(SEYAME)) {

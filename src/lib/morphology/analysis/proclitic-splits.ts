@@ -14,6 +14,7 @@ const PROCLITIC_BY_LETTER: Record<string, Proclitic> = {
 };
 
 const MAX_PROCLITIC_COUNT = 4;
+const MIN_HOST_LENGTH = 2;
 
 /** Waw comes only first, and a preposition governs dalath but not another preposition. */
 function canFollow(previous: Proclitic | undefined, next: Proclitic): boolean {
@@ -27,7 +28,9 @@ function canFollow(previous: Proclitic | undefined, next: Proclitic): boolean {
 export function listProcliticSplits(letters: string): ProcliticSplit[] {
   const splits: ProcliticSplit[] = [{ proclitics: [], hostLetters: letters }];
   let proclitics: Proclitic[] = [];
-  for (const letter of letters.slice(0, -2).slice(0, MAX_PROCLITIC_COUNT)) {
+  for (const letter of letters
+    .slice(0, -MIN_HOST_LENGTH)
+    .slice(0, MAX_PROCLITIC_COUNT)) {
     const proclitic = PROCLITIC_BY_LETTER[letter];
     if (!(proclitic && canFollow(proclitics.at(-1), proclitic))) {
       break;

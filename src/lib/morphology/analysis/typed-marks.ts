@@ -12,11 +12,12 @@ function listVowels(text: string): (Vowel | null)[] {
   );
 }
 
-/** Scribes also put seyame on numerals and on plurals that our orthography leaves without it. */
+/** Scribes also put seyame on numerals, and on plurals and plural suffixes that we write without it. */
 function acceptsSeyame({ text, entry, parse }: WordForm): boolean {
   return (
     text.includes(SEYAME) ||
     entry.partOfSpeech === "numeral" ||
+    (entry.partOfSpeech === "preposition" && entry.suffixSet === "plural") ||
     parse.number === "plural" ||
     [parse.person, parse.suffix, parse.enclitic].some((key) =>
       key?.endsWith("fp")

@@ -31,6 +31,14 @@ function closesShortSyllable(letters: MarkedLetter[], index: number): boolean {
   );
 }
 
+/** In mallat, the two written letters already show the doubling. */
+function isWrittenTwice(letters: MarkedLetter[], index: number): boolean {
+  return (
+    !letters[index]?.vowel &&
+    letters[index]?.letter === letters[index + 1]?.letter
+  );
+}
+
 /** The verbal noun of the Pael, as in šubbāḥā. */
 function isMiddleOfQuttala(letters: MarkedLetter[], index: number): boolean {
   return (
@@ -53,12 +61,15 @@ function isDoubledInNominal(
     index < letters.length - 1 &&
     letter === lemmaLetters[index]?.letter &&
     Boolean(letters[index - 1]?.vowel || letters[index - 2]?.vowel === "u") &&
-    letter !== letters[index + 1]?.letter;
+    !isWrittenTwice(letters, index);
   if (continuesLemma && DOUBLED_LETTER_BY_LEMMA.get(entry.lemma) === letter) {
     return true;
   }
+  // A feminine teen is a compound whose second half starts with ʿe: ḥdaʿesrē.
+  const startsCompoundTen = entry.partOfSpeech === "numeral" && letter === "ܥ";
   if (
     entry.partOfSpeech === "name" ||
+    startsCompoundTen ||
     LEMMAS_WITHOUT_DOUBLING.includes(entry.lemma)
   ) {
     return false;
@@ -67,7 +78,8 @@ function isDoubledInNominal(
     closesShortSyllable(letters, index) ||
     (continuesLemma &&
       (closesShortSyllable(lemmaLetters, index) ||
-        isMiddleOfQuttala(lemmaLetters, index)))
+        (entry.partOfSpeech === "noun" &&
+          isMiddleOfQuttala(lemmaLetters, index))))
   );
 }
 
@@ -110,8 +122,7 @@ function isDoubledInVerb(
   if (stem === "pael" || stem === "ethpaal") {
     return (
       index === findSecondRadicalIndex(letters, entry.root) &&
-      (Boolean(letters[index]?.vowel) ||
-        letters[index]?.letter !== letters[index + 1]?.letter)
+      !isWrittenTwice(letters, index)
     );
   }
   const hasPrefix =

@@ -3,11 +3,11 @@
 
 /** The first u sign of the lemma stands for o. */
 export const LEMMAS_WITH_O = [
-  "ܟܽܠ",
   "ܬܚܽܘܬ",
   "ܡܬܽܘܡ",
   "ܡܶܡܬܽܘܡ",
   "ܐܽܘܫܰܥܢܳܐ",
+  "ܟܽܠ",
   "ܡܶܛܽܠ",
   "ܨܠܽܘܬܳܐ",
   "ܙܥܽܘܪܳܐ",
@@ -15,6 +15,19 @@ export const LEMMAS_WITH_O = [
   "ܡܰܥܡܽܘܕܺܝܬܳܐ",
   "ܚܶܫܽܘܟܳܐ",
   "ܒܰܠܚܽܘܕ",
+  "ܐܰܪܟܽܘܢܳܐ",
+  "ܗܶܓܡܽܘܢܳܐ",
+  "ܩܶܢܛܪܽܘܢܳܐ",
+  "ܐܰܓܽܘܢܳܐ",
+  "ܫܝܽܘܠ",
+  "ܡܚܽܘܬܳܐ",
+  "ܪܶܒܽܘܬܳܐ",
+  "ܐܽܘܪܺܫܠܶܡ",
+  "ܣܕܽܘܡ",
+  "ܨܽܘܪ",
+  "ܫܠܶܝܡܽܘܢ",
+  "ܐܰܗܪܽܘܢ",
+  "ܦܶܪܥܽܘܢ",
   "ܝܶܫܽܘܥ",
   "ܝܰܥܩܽܘܒ",
   "ܫܶܡܥܽܘܢ",
@@ -22,15 +35,7 @@ export const LEMMAS_WITH_O = [
 ];
 
 /** The first i sign of the lemma stands for ē. */
-export const LEMMAS_WITH_LONG_E = [
-  "ܪܺܝܫܳܐ",
-  "ܗܳܟܺܝܠ",
-  "ܡܶܟܺܝܠ",
-  "ܥܕܰܟܺܝܠ",
-  "ܐܰܡܺܝܢ",
-  "ܡܶܣܟܺܝܢܳܐ",
-  "ܥܺܝܕܬܳܐ",
-];
+export const LEMMAS_WITH_LONG_E = ["ܪܺܝܫܳܐ", "ܗܳܟܺܝܠ", "ܡܶܟܺܝܠ", "ܥܕܰܟܺܝܠ", "ܐܰܡܺܝܢ"];
 
 /** The letter that is doubled although no short vowel in an open syllable shows it. */
 export const DOUBLED_LETTER_BY_LEMMA = new Map([
@@ -46,8 +51,21 @@ export const DOUBLED_LETTER_BY_LEMMA = new Map([
   ["ܥܶܠܬܳܐ", "ܠ"],
   ["ܫܰܒܬܳܐ", "ܒ"],
   ["ܓܰܢܬܳܐ", "ܢ"],
+  ["ܟܰܠܬܳܐ", "ܠ"],
+  ["ܝܰܡܬܳܐ", "ܡ"],
+  ["ܪܶܓܬܳܐ", "ܓ"],
+  ["ܕܽܘܟܬܳܐ", "ܟ"],
+  ["ܐܽܘܡܬܳܐ", "ܡ"],
+  ["ܟܽܘܒܳܐ", "ܒ"],
+  ["ܟܽܘܬܺܝܢܳܐ", "ܬ"],
+  ["ܚܶܛܬܳܐ", "ܛ"],
   ["ܝܽܘܚܰܢܳܢ", "ܢ"],
 ]);
 
 /** A short vowel stands in an open syllable. */
-export const LEMMAS_WITHOUT_DOUBLING = ["ܡܰܠܰܐܟܳܐ", "ܟܶܡܰܬ", "ܐܶܘܰܢܓܶܠܺܝܳܘܢ"];
+export const LEMMAS_WITHOUT_DOUBLING = [
+  "ܡܰܠܰܐܟܳܐ",
+  "ܚܰܕܽܘܬܳܐ",
+  "ܐܶܣܛܪܰܛܺܝܳܘܛܳܐ",
+  "ܐܶܘܰܢܓܶܠܺܝܳܘܢ",
+];
