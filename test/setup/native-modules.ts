@@ -12,7 +12,7 @@ jest.mock(
 );
 
 // Only the native module is replaced, so that the library's own event handling runs.
-jest.mock("react-native-webview/src/NativeRNCWebViewModule", () => ({
+jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
 }));
 
