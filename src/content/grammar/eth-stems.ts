@@ -2,6 +2,7 @@ import { buildTenseTable } from "@/content/paradigms/clauses";
 import { listCitationRows, PARSE_HEADINGS } from "@/content/paradigms/stems";
 import {
   buildDerivationTable,
+  buildVerbListTable,
   localizeParse,
 } from "@/content/paradigms/verb-tables";
 import { getVerb } from "@/content/paradigms/verbs";
@@ -73,6 +74,20 @@ export const ETH_STEM_CARDS: CardDefinition[] = [
         ar: "تدخل حروف المضارعة كما في إتْفْعِل، ويسقط فتاح العين قبل كل لاحقة.\n\nولذلك تُكتب الصيغ ذوات اللواحق في الوزنين بصورة واحدة، والمعجم يدلك على وزن الفعل.",
       },
       table: buildTenseTable("approach", "imperfect"),
+    }),
+  },
+  {
+    id: "imperative",
+    title: { en: "Eth- imperatives", ar: "الأمر من إتْفْعِل وإتْفَعَّل" },
+    build: () => ({
+      body: {
+        en: prose`The Ethpaal imperative looks like its perfect. You will hear ${getVerb("haveMercy", "imperative")} “have mercy” throughout the liturgy.\n\nThe Ethpeel imperative has *a* after the first radical and no vowel after the second. Western texts often shorten the Ethpaal in the same way.`,
+        ar: prose`أمر إتْفَعَّل على صورة ماضيه، ومنه ${getVerb("haveMercy", "imperative")} «ارحمْ» الذي يتردد في الصلوات.\n\nأما أمر إتْفْعِل ففاؤه بالفتاح وعينه ساكنة. وكثيرًا ما تُسكِّن النصوص الغربية عين إتْفَعَّل في الأمر أيضًا.`,
+      },
+      table: buildVerbListTable(
+        ["haveMercy", "approach", "beHeard"],
+        ["perfect", "imperative"]
+      ),
     }),
   },
   {

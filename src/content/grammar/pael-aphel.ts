@@ -6,6 +6,7 @@ import {
   localizeParse,
 } from "@/content/paradigms/verb-tables";
 import { getImperfect, getVerb } from "@/content/paradigms/verbs";
+import { getNoun } from "@/content/paradigms/words";
 import { prose, removeVowels } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
@@ -132,11 +133,25 @@ export const PAEL_APHEL_CARDS: CardDefinition[] = [
     title: { en: "When e becomes a", ar: "قلب الرباص فتاحًا" },
     build: () => ({
       body: {
-        en: prose`A final he, heth, ʿe or rish turns the *e* of both stems into *a*.\n\nThe two participles of such a verb are then identical: ${getVerb("send", "activeParticiple")} is both “sending” and “sent”.`,
+        en: prose`A final guttural or rish turns the *e* of both stems into *a*.\n\nThe two participles of such a verb are then identical: ${getVerb("send", "activeParticiple")} is both “sending” and “sent”.`,
         ar: prose`إذا كانت لام الفعل حرفًا حلقيًا أو راء قُلب رباص الوزنين فتاحًا.\n\nفيتطابق عندئذ اسما الفاعل والمفعول: ${getVerb("send", "activeParticiple")} «مُرسِل» و«مُرسَل» معًا.`,
       },
       table: buildVerbListTable(
         ["send", "praise", "makeKnown"],
+        ["perfect", "imperfect"]
+      ),
+    }),
+  },
+  {
+    id: "four-letter",
+    title: { en: "Four-letter verbs", ar: "الفعل الرباعي" },
+    build: () => ({
+      body: {
+        en: prose`Some verbs have four consonants, often because they come from a noun: ${getNoun("disciple")} “disciple” gives ${getVerb("makeDisciple")}.\n\nThey have the vowels and prefixes of the Pael, with two different letters in place of its doubled one.`,
+        ar: prose`من الأفعال ما له أربعة أحرف، وكثير منها مشتق من اسم: فمن ${getNoun("disciple")} «تلميذ» يأتي ${getVerb("makeDisciple")} «تلمذ».\n\nوتُصرَّف كوزن فَعِّل، وفيها حرفان مختلفان مكان عينه المشددة.`,
+      },
+      table: buildVerbListTable(
+        ["believe", "makeDisciple"],
         ["perfect", "imperfect"]
       ),
     }),

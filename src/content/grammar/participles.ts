@@ -43,7 +43,7 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "Before a guttural or rish", ar: "قبل حرف الحلق والريش" },
     build: () => ({
       body: {
-        en: "When the last radical is he, heth, ʿe or rish, the *e* of the participle becomes *a*. You will meet this change in every stem.\n\nThe long *ā* after the first radical still tells the participle from the perfect.",
+        en: "When the last radical is rish or a guttural (the letters he, heth and ʿe), the *e* of the participle becomes *a*. You will meet this change in every stem.\n\nThe long *ā* after the first radical still tells the participle from the perfect.",
         ar: "إذا كانت لام الفعل حرفًا حلقيًا (هاء أو حاء أو عينًا) أو راء، قُلب رباص اسم الفاعل فتاحًا. وهذا مطّرد في الأوزان كلها.\n\nويبقى الزقاف على الفاء فارقًا بين اسم الفاعل والماضي.",
       },
       table: buildVerbListTable(

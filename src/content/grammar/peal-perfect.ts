@@ -8,7 +8,10 @@ import {
   SINGULAR_VERB_PERSONS,
 } from "@/content/paradigms/conjugation";
 import { EXAMPLE_HEADINGS } from "@/content/paradigms/headings";
-import { listPerfectSentenceRows } from "@/content/paradigms/verb-sentences";
+import {
+  listNegativeRows,
+  listSubjectRows,
+} from "@/content/paradigms/verb-sentences";
 import { buildPersonTable } from "@/content/paradigms/verb-tables";
 import {
   getGloss,
@@ -132,7 +135,10 @@ export const PEAL_PERFECT_CARDS: CardDefinition[] = [
         en: prose`A verb agrees with its subject in gender and number. It may stand before the subject or after it.\n\nTo make it negative, put ${getNegation()} directly before it.`,
         ar: prose`يطابق الفعل فاعله في الجنس والعدد، تقدّم عليه أو تأخر. فيُجمع مع الفاعل الجمع ولو سبقه، بخلاف العربية الفصحى.\n\nويُنفى بوضع ${getNegation()} قبله مباشرة.`,
       },
-      table: buildParadigmTable(listPerfectSentenceRows(), EXAMPLE_HEADINGS),
+      table: buildParadigmTable(
+        [...listSubjectRows(), ...listNegativeRows()],
+        EXAMPLE_HEADINGS
+      ),
     }),
   },
 ];

@@ -82,8 +82,8 @@ const SUFFIX_HOSTS = {
       person: "2ms",
       suffixes: { "3ms": "-āy(hy)", "1cs": "-ān(y)", "1cp": "-ān" },
       rule: {
-        en: "A *-t-* followed by this long *ā* marks the subject “you (m. sg.)”.",
-        ar: "والتاء المحركة بالزقاف علامة الفاعل «أنتَ».",
+        en: "The *-t-* before it marks the subject, “you (m. sg.)”.",
+        ar: "والتاء قبلها علامة الفاعل «أنتَ».",
       },
     },
     {

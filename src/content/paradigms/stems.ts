@@ -79,8 +79,8 @@ export const STEM_RULES = {
     ar: "في وزن إتْفْعِل تاء قبل الجذر، وفاء الفعل ساكنة.",
   },
   ethpaal: {
-    en: "The Ethpaal has a taw before the root, then *a* twice.",
-    ar: "في وزن إتْفَعَّل تاء قبل الجذر، وفتاح على فاء الفعل وعينه.",
+    en: "The Ethpaal has a taw before the root and *a* after the first radical.",
+    ar: "في وزن إتْفَعَّل تاء قبل الجذر، وفتاح على فاء الفعل.",
   },
 } satisfies Partial<Record<VerbStem, LocalizedText>>;
 

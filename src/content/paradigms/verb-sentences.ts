@@ -14,7 +14,7 @@ function createSubjectRow(
   meaning: LocalizedText
 ): RowDefinition {
   return {
-    key: `subject-${person}`,
+    key: person,
     build: () => {
       const verb = getPerfect("hear", person);
       const pronoun = PERSON_WORDS[person].subject;
@@ -35,7 +35,7 @@ function createNegativeRow(
   meaning: LocalizedText
 ): RowDefinition {
   return {
-    key: `negative-${person}`,
+    key: person,
     build: () => {
       const verb = getPerfect("hear", person);
       const verbMeaning = translateClause("hear", { tense: "perfect", person });
@@ -51,7 +51,7 @@ function createNegativeRow(
   };
 }
 
-export function listPerfectSentenceRows(): RowDefinition[] {
+export function listSubjectRows(): RowDefinition[] {
   return [
     createSubjectRow("3ms", () => getNoun("king"), {
       en: "the king heard",
@@ -65,6 +65,16 @@ export function listPerfectSentenceRows(): RowDefinition[] {
       en: "the kings heard",
       ar: "سمع الملوك",
     }),
+    createSubjectRow("3fp", () => getPlural("woman"), {
+      en: "the women heard",
+      ar: "سمعت النساء",
+    }),
+  ];
+}
+
+export function listNegativeRows(): RowDefinition[] {
+  return [
+    createNegativeRow("3ms", { en: "he did not hear", ar: "ما سمعَ" }),
     createNegativeRow("3fs", { en: "she did not hear", ar: "ما سمعَتْ" }),
     createNegativeRow("1cs", { en: "I did not hear", ar: "ما سمعْتُ" }),
     createNegativeRow("1cp", { en: "we did not hear", ar: "ما سمعْنا" }),

@@ -79,7 +79,7 @@ export const VOCABULARY_THEMES: VocabularyTheme[] = [
     partOfSpeech: "noun",
     title: { en: "At home and on the road", ar: "في البيت والطريق" },
     body: {
-      en: "You may know two of these already: the name Bethlehem is read as “house of bread”. “Road” and “ship” are feminine without a feminine ending.",
+      en: "You know two of these already: the name Bethlehem is read as “house of bread”. “Road” and “ship” are feminine without a feminine ending.",
       ar: "انتبه إلى أن *laḥmā* معناها «خبز» لا «لحم»، وبها يُفسَّر اسم بيت لحم: «بيت الخبز». والذال العربية تقابلها دال كما في «ذهب»، والخاء تقابلها حاء كما في «خمر».",
     },
     lemmas: [

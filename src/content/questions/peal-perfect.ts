@@ -1,11 +1,15 @@
 import { translateClause } from "@/content/paradigms/clauses";
 import {
   type Conjugation,
+  SINGULAR_VERB_PERSONS,
   STRONG_ENDINGS,
 } from "@/content/paradigms/conjugation";
 import { HEADINGS } from "@/content/paradigms/headings";
 import { PERSON_WORDS } from "@/content/paradigms/persons";
-import { listPerfectSentenceRows } from "@/content/paradigms/verb-sentences";
+import {
+  listNegativeRows,
+  listSubjectRows,
+} from "@/content/paradigms/verb-sentences";
 import { getPerfect, getVerb } from "@/content/paradigms/verbs";
 import {
   prose,
@@ -21,13 +25,22 @@ import {
   listParadigmQuestions,
   type RowDefinition,
 } from "@/lib/course/paradigm";
-import { PERSON_KEYS, type PersonKey } from "@/lib/morphology/parse";
+import type { PersonKey } from "@/lib/morphology/parse";
 import { listPhraseQuestions } from "./translations";
 import {
   createLookupQuestion,
   type LookupExercise,
   listConjugationQuestions,
 } from "./verb-questions";
+
+/** The reference text has no strong Peal perfect in the 2fp. */
+const ATTESTED_PERSONS: PersonKey[] = [
+  ...SINGULAR_VERB_PERSONS,
+  "3mp",
+  "3fp",
+  "2mp",
+  "1cp",
+];
 
 const PEAL_PERFECT = {
   tense: "perfect",
@@ -44,8 +57,8 @@ const PEAL_PERFECT = {
 } as const;
 
 const CONJUGATIONS: Conjugation[] = [
-  { ...PEAL_PERFECT, verb: "write", persons: PERSON_KEYS },
-  { ...PEAL_PERFECT, verb: "kill", persons: PERSON_KEYS },
+  { ...PEAL_PERFECT, verb: "write", persons: ATTESTED_PERSONS },
+  { ...PEAL_PERFECT, verb: "kill", persons: ATTESTED_PERSONS },
   { ...PEAL_PERFECT, verb: "hear" },
   {
     ...PEAL_PERFECT,
@@ -180,7 +193,7 @@ export function listPealPerfectQuestions(): QuestionDefinition[] {
     ...listParadigmQuestions({
       key: "ending",
       cardId: "singular",
-      rows: PERSON_KEYS.filter((person) => person !== "3ms").map(
+      rows: ATTESTED_PERSONS.filter((person) => person !== "3ms").map(
         createEndingRow
       ),
       directions: ["form"],
@@ -190,7 +203,8 @@ export function listPealPerfectQuestions(): QuestionDefinition[] {
         ar: prose`أيّ لاحقة من لواحق الماضي علامة «${pronoun}»؟`,
       }),
     }),
-    ...listPhraseQuestions("usage", listPerfectSentenceRows()),
+    ...listPhraseQuestions("usage", listSubjectRows(), "subject"),
+    ...listPhraseQuestions("usage", listNegativeRows(), "negative"),
     ...LOOKUP_EXERCISES.map(createLookupQuestion),
     { key: "rule/dictionary-form", build: buildDictionaryFormQuestion },
     { key: "rule/silent-ending", build: buildSilentEndingQuestion },

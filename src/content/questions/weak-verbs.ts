@@ -254,8 +254,8 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
     verb: "go",
     rules: {
       perfect: {
-        en: "The lamadh of “go” is silent only when the zayn would have no vowel.",
-        ar: "ولا تُهمل لومذ هذا الفعل في النطق إلا حيث يقتضي القياس سكون الزاين.",
+        en: "The lamadh of “go” is pronounced, except in the “she” and “I” forms.",
+        ar: "وتُلفظ لومذ هذا الفعل في الماضي إلا مع «هي» و«أنا».",
       },
       imperfect: FIRST_ALAPH.rule,
       imperative: {
@@ -282,7 +282,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
     verb: "give",
     rules: {
       perfect: {
-        en: "The letter he of “give” is silent, except in the “she” and “I” forms.",
+        en: "The middle letter of “give” is silent, except in the “she” and “I” forms.",
         ar: "ولا تُلفظ هاء هذا الفعل في الماضي إلا مع «هي» و«أنا».",
       },
       imperfect: {
