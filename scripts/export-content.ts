@@ -15,7 +15,6 @@ if (locale) {
   const drillTopics = getDrillTopics(locale);
   const content = {
     layouts: LAYOUT_IDS.map(getLayout),
-    layouts: LAYOUT_IDS.map(getLayout),
     drillTopics,
     questions: drillTopics
       .flatMap((topic) => getQuestionIds(topic.id))

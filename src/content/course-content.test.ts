@@ -1,15 +1,10 @@
-import type { Question } from "@/lib/course/types";
 import { LOCALES, type Locale } from "@/lib/locale";
 import {
   containsSyriacLetter,
   stripCombiningMarks,
 } from "@/lib/syriac/characters";
-import {
-  getDrillTopics,
-  getGrammarTopic,
-  getQuestion,
-  getQuestionIds,
-} from "./course";
+import { listQuestions } from "../../test/list-questions";
+import { getDrillTopics, getGrammarTopic } from "./course";
 import { listShownForms } from "./course-forms";
 import { TOPICS } from "./topics";
 
@@ -18,12 +13,6 @@ const PROSE_LETTER = /[a-z\u0621-\u063F\u0641-\u064A]/i;
 const SYRIAC_WORD = /(?:[\u0710\u0712-\u072C]\p{M}*){2,}/gu;
 const HARD_SOFT_DOTS = /\u0741|\u0742/g;
 const VOWEL_CARD_SYLLABLES = ["ܒܺܝ", "ܒܽܘ", "ܒܝܼ", "ܒܘܿ", "ܒܘܼ"];
-
-function listQuestions(locale: Locale) {
-  return TOPICS.flatMap(({ id }) => getQuestionIds(id)).map((id) =>
-    getQuestion(id, locale)
-  );
-}
 
 function listCards(locale: Locale) {
   return TOPICS.flatMap(({ id }) => getGrammarTopic(id, locale).cards);
@@ -66,86 +55,10 @@ function listTexts(locale: Locale): string[] {
   return [...new Set(texts)];
 }
 
-/** The score of a learner who always guesses among the options with the highest `getRank`. */
-function computeGuessScore(
-  questions: Question[],
-  getRank: (option: string, index: number) => number
-): number {
-  const scores = questions.map(({ options, correctIndex }) => {
-    const ranks = options.map(getRank);
-    const maxRank = Math.max(...ranks);
-    return ranks[correctIndex] === maxRank
-      ? 1 / ranks.filter((rank) => rank === maxRank).length
-      : 0;
-  });
-  return scores.reduce((sum, score) => sum + score) / questions.length;
-}
-
 describe.each(LOCALES)("the course in %s", (locale) => {
-  function findPrompts(isInvalid: (question: Question) => boolean): string[] {
-    return listQuestions(locale)
-      .filter(isInvalid)
-      .map(({ id, prompt }) => `${id} ${prompt}`);
-  }
-
   function findTexts(pattern: RegExp): string[] {
     return listTexts(locale).filter((text) => pattern.test(text));
   }
-
-  it("gives every question four distinct options", () => {
-    expect(
-      findPrompts(
-        ({ options }) => options.length !== 4 || new Set(options).size !== 4
-      )
-    ).toEqual([]);
-  });
-
-  it("never marks an option wrong that is right for the same prompt elsewhere", () => {
-    const answers = new Set(
-      listQuestions(locale).map(
-        ({ prompt, options, correctIndex }) => prompt + options[correctIndex]
-      )
-    );
-
-    const prompts = findPrompts(
-      ({ prompt, options }) =>
-        options.filter((option) => answers.has(prompt + option)).length !== 1
-    );
-
-    expect(prompts).toEqual([]);
-  });
-
-  it("never asks the same question twice in a topic", () => {
-    const keys = listQuestions(locale).map(
-      ({ topicId, prompt, options, correctIndex }) =>
-        `${topicId} ${prompt} ${options[correctIndex]}`
-    );
-
-    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual(
-      []
-    );
-  });
-
-  it("never mixes Syriac options with other options", () => {
-    expect(
-      findPrompts(
-        ({ options }) => new Set(options.map(containsSyriacLetter)).size !== 1
-      )
-    ).toEqual([]);
-  });
-
-  it("keeps prose out of every subject", () => {
-    expect(
-      findPrompts(({ subject }) => PROSE_LETTER.test(subject ?? ""))
-    ).toEqual([]);
-  });
-
-  it.each([
-    ["longest", (option) => stripCombiningMarks(option).length],
-    ["shortest", (option) => -stripCombiningMarks(option).length],
-  ])("gives under 30%% to a learner who picks the %s option", (_name, getRank) => {
-    expect(computeGuessScore(listQuestions(locale), getRank)).toBeLessThan(0.3);
-  });
 
   it("has only rectangular tables of two or three columns", () => {
     const invalidTables = listTables(locale).filter(
@@ -218,14 +131,6 @@ it("has at least 80 cards", () => {
   expect(listCards("en").length).toBeGreaterThanOrEqual(80);
 });
 
-it("has at least 1,200 questions", () => {
-  expect(listQuestions("en").length).toBeGreaterThanOrEqual(1200);
-});
-
-it.each(TOPICS)("gives every question of $id its own id", (topic) => {
-  expect(getQuestionIds(topic.id).length).toBe(topic.listQuestions().length);
-});
-
 it("gives every card its own id", () => {
   const cardIds = TOPICS.flatMap((topic) =>
     topic.listCards().map((card) => `${topic.id}/${card.id}`)
@@ -234,32 +139,6 @@ it("gives every card its own id", () => {
   expect(cardIds.filter((id, index) => cardIds.indexOf(id) !== index)).toEqual(
     []
   );
-});
-
-it("keeps question ids within 48 ASCII characters", () => {
-  expect(
-    listQuestions("en").filter(({ id }) => !/^[a-z0-9.-]{1,48}$/.test(id))
-  ).toEqual([]);
-});
-
-it.each([
-  0, 1, 2, 3,
-])("puts under 30%% of the answers at index %i", (guessIndex) => {
-  const score = computeGuessScore(listQuestions("en"), (_option, index) =>
-    Number(index === guessIndex)
-  );
-
-  expect(score).toBeLessThan(0.3);
-});
-
-it("orders Syriac options alike in both languages", () => {
-  const [english, arabic] = LOCALES.map((locale) =>
-    listQuestions(locale).map(({ options }) =>
-      options.filter(containsSyriacLetter)
-    )
-  );
-
-  expect(arabic).toEqual(english);
 });
 
 it("has Arabic in every sentence of the Arabic course", () => {

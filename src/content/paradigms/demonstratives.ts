@@ -13,7 +13,7 @@ import { getNoun, getPlural, getWord } from "./words";
 const LEMMAS = { near: "ܗܳܢܳܐ", far: "ܗܰܘ", which: "ܐܰܝܢܳܐ" };
 
 /** Also the id of the card that teaches it. */
-export type Determiner = keyof typeof LEMMAS;
+type Determiner = keyof typeof LEMMAS;
 
 interface DeterminerCell extends Agreement {
   determiner: Determiner;

@@ -5,7 +5,7 @@ import type {
   PersonKey,
 } from "@/lib/morphology/parse";
 
-export interface PersonWords {
+interface PersonWords {
   arabicSuffix: string;
   /** The present tense of "to be". */
   copula: string;

@@ -84,7 +84,7 @@ const SUFFIXED_PREPOSITIONS = {
   },
 } satisfies Record<string, Preposition>;
 
-export type PrepositionKey = keyof typeof SUFFIXED_PREPOSITIONS;
+type PrepositionKey = keyof typeof SUFFIXED_PREPOSITIONS;
 
 const SEPARATE_PREPOSITIONS: Record<
   string,

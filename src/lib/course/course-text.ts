@@ -54,10 +54,6 @@ export function joinWords(...words: CourseText[]): CourseText {
   return joinTexts(words, " ");
 }
 
-export function quoteText(text: CourseText): CourseText {
-  return { en: ["“", text, "”"], ar: ["«", text, "»"] };
-}
-
 export function removeVowels(form: WordForm): RespelledForm {
   return { source: form, spelling: stripCombiningMarks(form.text) };
 }

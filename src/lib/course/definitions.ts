@@ -9,7 +9,7 @@ export interface TableContent {
   rows: CourseText[][];
 }
 
-export interface CardContent {
+interface CardContent {
   body: CourseText;
   columnScriptStyles?: (ScriptStyle | null)[];
   table: TableContent;
