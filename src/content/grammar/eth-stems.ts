@@ -7,11 +7,11 @@ import {
 } from "@/content/paradigms/verb-tables";
 import { getVerb } from "@/content/paradigms/verbs";
 import { getWord } from "@/content/paradigms/words";
-import { prose } from "@/lib/course/course-text";
+import { type CourseText, prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
 
-const VOICE_HEADINGS = [
+const VOICE_HEADINGS: [CourseText, CourseText] = [
   { en: "Active", ar: "المعلوم" },
   { en: "Passive", ar: "المجهول" },
 ];

@@ -60,17 +60,17 @@ export function buildVerbListTable(
   };
 }
 
-/** One row per pair: the base verb, the derived verb and the gloss of the derived verb. */
+/** One row per pair. The derived verb comes first, so that it is adjacent to its gloss. */
 export function buildDerivationTable(
-  headings: CourseText[],
+  [baseHeading, derivedHeading]: [CourseText, CourseText],
   pairs: [base: VerbKey, derived: VerbKey][]
 ): TableContent {
   return {
-    headings: [...headings, HEADINGS.meaning],
+    headings: [HEADINGS.meaning, derivedHeading, baseHeading],
     rows: pairs.map(([base, derived]) => [
-      getVerb(base),
-      getVerb(derived),
       getGloss(getVerb(derived)),
+      getVerb(derived),
+      getVerb(base),
     ]),
   };
 }
