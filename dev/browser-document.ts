@@ -1,13 +1,14 @@
 import { i18n } from "@lingui/core";
 
 // A phone swaps `left` and `right` text alignment in a right-to-left layout, and
-// draws no focus outline on a text input.
+// draws no focus outline or resize handle on a text input.
 const PHONE_STYLES = `
 [dir="ltr"] { --start-edge: left; --end-edge: right; }
 [dir="rtl"] { --start-edge: right; --end-edge: left; }
 div.text-left, h1.text-left { text-align: var(--start-edge); }
 div.text-right, h1.text-right { text-align: var(--end-edge); }
 input:focus, textarea:focus { outline: none; }
+textarea { resize: none; }
 `;
 
 export function adaptBrowserDocument(): void {

@@ -27,8 +27,7 @@ function createTouch(identifier, key, offset) {
 }
 
 /** Sends touches to the keyboard as the responder system does on the current platform. */
-export function createTouchScreen() {
-  const keyboard = getKeyboard();
+export function createTouchScreen(keyboard = getKeyboard()) {
   const touches = new Map();
 
   function sendEvent(element, handlerName, changedTouches) {
@@ -66,7 +65,7 @@ export function createTouchScreen() {
     const isFirstEvent = touches.size === 0;
     const changedTouches = keys.map((key) => addTouch(key, offset));
     if (isFirstEvent) {
-      sendEvent(keys[0], "onStartShouldSetResponder", changedTouches);
+      sendEvent(keys[0], "onStartShouldSetResponderCapture", changedTouches);
     }
     // iOS sends the whole list once for each target.
     for (const _key of keys) {
@@ -99,8 +98,8 @@ export function createTouchScreen() {
   };
 }
 
-export function pressKeyElement(key) {
-  const touchScreen = createTouchScreen();
+export function pressKeyElement(key, keyboard?) {
+  const touchScreen = createTouchScreen(keyboard);
   touchScreen.endTouch(touchScreen.startTouch(key));
 }
 
@@ -112,8 +111,9 @@ export async function pressKey(name) {
 
 /** Types `text` on the on-screen keys, starting from the letter page. */
 export async function typeText(text, layoutId = "quick") {
+  const keyboard = getKeyboard();
   for (const keyId of listKeyIds(text, layoutId)) {
-    pressKeyElement(within(getKeyboard()).getByTestId(`key-${keyId}`));
+    pressKeyElement(within(keyboard).getByTestId(`key-${keyId}`), keyboard);
   }
   await advanceTime(50);
 }

@@ -3,7 +3,7 @@ import { typeText } from "./keyboard";
 
 async function readSyriacText(page, testId) {
   const text = await page.getByTestId(testId).textContent();
-  return text.replaceAll("\u200F", "");
+  return text.replace(/\u200D|\u200F/g, "");
 }
 
 export function readTarget(page) {

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { DraftToolbar } from "@/components/keyboard/DraftToolbar";
 import { LayoutSwitch } from "@/components/keyboard/LayoutSwitch";
 import { SyriacKeyboard } from "@/components/keyboard/SyriacKeyboard";
@@ -16,11 +16,14 @@ import { MAX_DRAFT_LENGTH } from "@/lib/schemas/draft";
 import type { TabParamList } from "@/navigation/routes";
 import { activeLayoutIdAtom, draftTextAtom } from "@/store/draft";
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function KeyboardScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, "Keyboard">): ReactNode {
   const { t } = useLingui();
   const [layoutId, setLayoutId] = useAtom(activeLayoutIdAtom);
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const editor = useSyriacEditor(draftTextAtom, MAX_DRAFT_LENGTH);
 
   function lookUpText(): void {
@@ -37,11 +40,11 @@ export function KeyboardScreen({
           <SyriacInput
             className="flex-1"
             editor={editor}
-            fontSize={34}
+            fontSize={isWindowShort ? 28 : 34}
             isActive
             label={t`Syriac text`}
             limitMessage={t`That doesn't fit. Your text can hold up to 100,000 characters.`}
-            placeholder={t`Type with the keys below, or paste Syriac text.`}
+            placeholder={t`Type below, or paste Syriac`}
           />
         </Card>
         <DraftToolbar onLookUp={lookUpText} />

@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority";
 import { memo, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { Text, type TextStyle, View } from "react-native";
 import { getCharacterName } from "@/content/layouts/character-names";
 import { findKeyCaption, WORD_LABELS } from "@/content/layouts/key-labels";
 import type { KeyActions } from "@/hooks/use-keyboard-controller";
@@ -8,7 +8,7 @@ import { getCapSize } from "@/lib/keyboard/geometry";
 import type { PositionedKey } from "@/lib/keyboard/types";
 import type { Locale } from "@/lib/locale";
 import type { LayoutId } from "@/lib/schemas/settings";
-import { isCombiningMark } from "@/lib/syriac/characters";
+import { containsSyriacLetter, isCombiningMark } from "@/lib/syriac/characters";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { KeyButton } from "./KeyButton";
 import { KeyGlyph } from "./KeyGlyph";
@@ -21,6 +21,8 @@ const GLYPH_TONES = {
 const MAX_CAPTION_FONT_SIZE = 11;
 const SOUND_TO_CAP_WIDTH_RATIO = 0.36;
 const WORD_TO_CAP_WIDTH_RATIO = 0.29;
+/** The sounds of alaph and ʿe, which are illegible at the size of a letter. */
+const HALF_RINGS = ["ʾ", "ʿ"];
 
 const captionVariants = cva("", {
   variants: {
@@ -30,11 +32,23 @@ const captionVariants = cva("", {
       primary: "font-semibold text-primary-foreground",
     },
     position: {
-      corner: "absolute top-px left-[3px] leading-[13px]",
-      top: "absolute inset-x-0 top-px text-center leading-[13px]",
+      corner: "absolute top-px left-[3px]",
+      top: "absolute inset-x-0 top-px text-center",
     },
   },
 });
+
+function getCaptionStyle(caption: string, capWidth: number): TextStyle {
+  if (HALF_RINGS.includes(caption)) {
+    return { fontSize: 22, lineHeight: 26 };
+  }
+  const ratio =
+    caption.length === 1 ? SOUND_TO_CAP_WIDTH_RATIO : WORD_TO_CAP_WIDTH_RATIO;
+  return {
+    fontSize: Math.min(MAX_CAPTION_FONT_SIZE, capWidth * ratio),
+    lineHeight: 13,
+  };
+}
 
 interface CharacterKeyProps {
   actions: KeyActions;
@@ -59,13 +73,7 @@ export const CharacterKey = memo(function CharacterKey({
   const variant = isHighlighted ? "primary" : restingVariant;
   const wordLabel = WORD_LABELS[codepoint]?.[locale];
   const caption = wordLabel ?? findKeyCaption(codepoint, layoutId, locale);
-  const isSound = caption?.length === 1;
-  const position = isSound ? "corner" : "top";
-  const fontSize = Math.min(
-    MAX_CAPTION_FONT_SIZE,
-    capSize.width *
-      (isSound ? SOUND_TO_CAP_WIDTH_RATIO : WORD_TO_CAP_WIDTH_RATIO)
-  );
+  const position = caption?.length === 1 ? "corner" : "top";
 
   return (
     <KeyButton
@@ -86,7 +94,7 @@ export const CharacterKey = memo(function CharacterKey({
             variant,
             position: wordLabel ? null : position,
           })}
-          style={{ fontSize }}
+          style={getCaptionStyle(caption, capSize.width)}
         >
           {caption}
         </Text>
@@ -94,7 +102,9 @@ export const CharacterKey = memo(function CharacterKey({
       <KeyGlyph
         capSize={capSize}
         character={codepoint}
-        hasCaption={caption !== undefined || restingVariant === "mark"}
+        hasCaptionInset={
+          restingVariant === "mark" || containsSyriacLetter(codepoint)
+        }
         scriptStyle={scriptStyle}
         tone={GLYPH_TONES[variant]}
       />

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { setStringAsync } from "expo-clipboard";
 import { useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import {
   showErrorToast,
@@ -10,6 +10,8 @@ import {
   showUndoToast,
 } from "@/components/ui/toast";
 import { draftTextAtom, isDraftEmptyAtom, undoClearAtom } from "@/store/draft";
+
+const MIN_WIDTH_FOR_ICONS = 360;
 
 export function DraftToolbar({
   onLookUp,
@@ -20,6 +22,8 @@ export function DraftToolbar({
   // The text is read on a press, so that typing does not re-render the toolbar.
   const store = useStore();
   const isDraftEmpty = useAtomValue(isDraftEmptyAtom);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
 
   function clearDraft(): void {
     const clearedText = store.get(draftTextAtom);
@@ -41,17 +45,17 @@ export function DraftToolbar({
   return (
     <View className="flex-row gap-2">
       <Button
-        className="shrink gap-1.5 px-2.5 min-[360px]:px-3.5"
+        className="shrink gap-1.5 px-3.5"
         disabled={isDraftEmpty}
-        icon="trash-outline"
+        icon={hasRoomForIcons ? "trash-outline" : undefined}
         label={t`Clear`}
         onPress={clearDraft}
         variant="outline"
       />
       <Button
-        className="shrink gap-1.5 px-2.5 min-[360px]:px-3.5"
+        className="shrink gap-1.5 px-3.5"
         disabled={isDraftEmpty}
-        icon="copy-outline"
+        icon={hasRoomForIcons ? "copy-outline" : undefined}
         label={t`Copy`}
         onPress={copyDraft}
         variant="outline"

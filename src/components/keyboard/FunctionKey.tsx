@@ -18,7 +18,7 @@ import type {
 import { KeyButton } from "./KeyButton";
 import { LAYOUT_NAMES } from "./layout-names";
 
-const LETTERS_LABEL = "\u0710\u0712\u0713";
+const LETTERS_LABEL = "\u0710\u0712";
 const SYMBOLS_LABEL = "\u0700\u061F";
 
 interface KeyFace {
@@ -118,7 +118,7 @@ export const FunctionKey = memo(function FunctionKey(
           align="center"
           allowFontScaling={false}
           className="w-20"
-          fontSize={syriacText === LETTERS_LABEL ? 14 : 20}
+          fontSize={19}
           tone={tone}
         >
           {syriacText}

@@ -58,7 +58,7 @@ export function KeyButton({
         )
       }
       onAccessibilityTap={() => actions.activateKey(positionedKey)}
-      onStartShouldSetResponder={(event) => {
+      onStartShouldSetResponderCapture={(event) => {
         actions.locateKeyboard(event, frame);
         return false;
       }}

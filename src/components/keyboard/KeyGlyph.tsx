@@ -17,7 +17,7 @@ interface KeyGlyphProps {
   /** The size of the parent view, which must have a left-to-right layout. */
   capSize: Size;
   character: string;
-  hasCaption?: boolean;
+  hasCaptionInset?: boolean;
   scriptStyle: ScriptStyle;
   tone?: keyof typeof TONE_CLASS_NAMES;
 }
@@ -27,11 +27,11 @@ export function KeyGlyph({
   character,
   scriptStyle,
   capSize,
-  hasCaption = false,
+  hasCaptionInset = false,
   tone = "default",
 }: KeyGlyphProps): ReactNode {
   const metrics = getGlyphMetrics(character, scriptStyle);
-  const placement = positionGlyph(metrics, capSize, hasCaption);
+  const placement = positionGlyph(metrics, capSize, hasCaptionInset);
 
   return (
     <Text

@@ -4,7 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SessionHeader } from "@/components/drills/SessionHeader";
 import { SyriacKeyboard } from "@/components/keyboard/SyriacKeyboard";
 import { useTypingRun } from "@/hooks/use-typing-run";
-import { getTargetStatus, type TypingRun } from "@/lib/typing/run";
+import {
+  getDisplayedText,
+  getTargetStatus,
+  type TypingRun,
+} from "@/lib/typing/run";
 import type { TypingTarget } from "@/lib/typing/targets";
 import { TargetCard } from "./TargetCard";
 import { TypingFeedback } from "./TypingFeedback";
@@ -47,7 +51,7 @@ export function LessonView({
             lessonTitle={title}
             status={status}
             target={target}
-            typedText={run.typedText}
+            typedText={getDisplayedText(run)}
           />
         ) : null}
         <TypingFeedback hintCharacter={hintCharacter} status={status} />

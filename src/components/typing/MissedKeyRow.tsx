@@ -39,7 +39,7 @@ export function MissedKeyRow({
         {getCharacterName(character)[locale]}
       </Text>
       <Text className="shrink" tone="muted" variant="caption">
-        {t`${plural(missCount, { one: "missed once", other: "missed # times" })}`}
+        {t`${plural(missCount, { one: "missed once", 2: "missed twice", other: "missed # times" })}`}
       </Text>
     </View>
   );

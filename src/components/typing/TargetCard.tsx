@@ -81,6 +81,16 @@ export function TargetCard({
           >
             {typedText}
           </SyriacText>
+          {typedText === "" ? (
+            <View
+              className="absolute w-0.5 rounded-full bg-primary"
+              style={{
+                right: fontSize / 2,
+                bottom: fontSize / 2,
+                height: fontSize,
+              }}
+            />
+          ) : null}
         </View>
       </DirectionScope>
       <Text

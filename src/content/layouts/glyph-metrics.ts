@@ -1,13 +1,9 @@
 import type { GlyphMetrics, InkBox } from "@/lib/keyboard/glyph-placement";
-import {
-  isCombiningMark,
-  QUSHSHAYA,
-  RUKKAKHA,
-  SEYAME,
-} from "@/lib/syriac/characters";
+import { isCombiningMark, SEYAME } from "@/lib/syriac/characters";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
+import { MARKS_SHOWN_ON_BETH } from "./key-labels";
 
-const LETTER_SCALE = 0.54;
+const LETTER_SCALE = 0.55;
 // A vowel sign is a fifth of an em high, so marks are drawn larger than letters.
 const MARK_SCALE = 0.84;
 const MARK_BELOW_PATTERN =
@@ -32,8 +28,6 @@ const DOTTED_BETH: GlyphMetrics = {
 };
 
 const MARK_EXCEPTIONS: Record<string, GlyphMetrics> = {
-  [QUSHSHAYA]: DOTTED_BETH,
-  [RUKKAKHA]: DOTTED_BETH,
   // Its caption spans the key.
   [SEYAME]: { scale: 0.66, ink: { x: 0, y: 0.46, width: 0.5, height: 0.8 } },
   // Eastern pthaha has a dot on both sides of the line.
@@ -130,6 +124,9 @@ export function getGlyphMetrics(
   }
   if (!isCombiningMark(character)) {
     return PUNCTUATION;
+  }
+  if (MARKS_SHOWN_ON_BETH.includes(character)) {
+    return DOTTED_BETH;
   }
   return (
     MARK_EXCEPTIONS[character] ??

@@ -15,6 +15,9 @@ const BETH = "\u0712";
 /** These differ only in their height on the line, which a dotted circle makes visible. */
 const DOT_PUNCTUATION_PATTERN = /[\u0701-\u0709]/;
 
+/** The fonts have no anchor for these dots and rings on a dotted circle. */
+export const MARKS_SHOWN_ON_BETH = [QUSHSHAYA, RUKKAKHA, "\u030A", "\u0325"];
+
 /** The labels of the characters that have no glyph of their own. */
 export const WORD_LABELS: Record<string, LocalizedText> = {
   "\u070F": { en: "abbr.", ar: "اختصار" },
@@ -23,7 +26,7 @@ export const WORD_LABELS: Record<string, LocalizedText> = {
 };
 
 const SIGN_CAPTIONS: Record<string, LocalizedText> = {
-  [SEYAME]: { en: "plural", ar: "جمع" },
+  [SEYAME]: { en: "pl.", ar: "جمع" },
   [QUSHSHAYA]: { en: "hard", ar: "قاسٍ" },
   [RUKKAKHA]: { en: "soft", ar: "ليّن" },
   [LINEA_OCCULTANS]: { en: "silent", ar: "مبطّل" },
@@ -42,8 +45,7 @@ export function getKeyLabel(character: string): string {
   if (character in WORD_LABELS) {
     return "";
   }
-  // The fonts have no anchor for these two dots on a dotted circle.
-  if (character === QUSHSHAYA || character === RUKKAKHA) {
+  if (MARKS_SHOWN_ON_BETH.includes(character)) {
     return RIGHT_TO_LEFT_MARK + BETH + character;
   }
   if (isCombiningMark(character) || DOT_PUNCTUATION_PATTERN.test(character)) {

@@ -18,23 +18,30 @@ export interface SelectionFilter {
  */
 export function createSelectionFilter(expectsEcho: boolean): SelectionFilter {
   let pending: { selection: Selection; timeMs: number } | null = null;
+  let reportedSelection: Selection = { start: 0, end: 0 };
   let isAwaitingEcho = false;
+
+  function isReported({ start, end }: Selection): boolean {
+    return start === reportedSelection.start && end === reportedSelection.end;
+  }
 
   return {
     recordProgrammaticSelection(selection, timeMs) {
       pending = { selection, timeMs };
-      isAwaitingEcho = expectsEcho;
+      // Setting the selection that the input already has emits no event.
+      isAwaitingEcho ||= expectsEcho && !isReported(selection);
     },
     recordUserInput() {
       pending = null;
+      isAwaitingEcho = false;
     },
-    acceptEvent({ start, end }, timeMs) {
+    acceptEvent(selection, timeMs) {
+      reportedSelection = selection;
       if (pending === null) {
         return true;
       }
       if (isAwaitingEcho) {
-        isAwaitingEcho =
-          start !== pending.selection.start || end !== pending.selection.end;
+        isAwaitingEcho = !isReported(pending.selection);
         return false;
       }
       return timeMs - pending.timeMs >= SETTLE_DURATION_MS;

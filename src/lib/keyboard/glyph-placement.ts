@@ -24,15 +24,15 @@ const TEXT_BOX_EM = 2;
 /** Half the difference between the fonts' ascent (0.926) and descent (0.486). */
 const LINE_CENTER_EM = 0.22;
 const INK_MARGIN = 2.5;
-const CAPTION_INSET = 7;
+const CAPTION_INSET = 8;
 
 /** The text box that centers a label's ink in a cap, below its caption. */
 export function positionGlyph(
   { ink, scale }: GlyphMetrics,
   capSize: Size,
-  hasCaption: boolean
+  hasCaptionInset: boolean
 ): GlyphPlacement {
-  const topInset = hasCaption ? CAPTION_INSET : 0;
+  const topInset = hasCaptionInset ? CAPTION_INSET : 0;
   const fontSize = Math.floor(
     Math.min(
       capSize.height * scale,

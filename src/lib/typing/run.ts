@@ -1,5 +1,11 @@
 import { createEditorState, insertCharacter } from "@/lib/editor/editor-state";
-import { isCombiningMark } from "@/lib/syriac/characters";
+import {
+  containsSyriacLetter,
+  isCombiningMark,
+  stripCombiningMarks,
+} from "@/lib/syriac/characters";
+
+const ZERO_WIDTH_JOINER = "\u200D";
 
 /** One character of a target, once it has been typed. */
 export interface TypedCharacter {
@@ -85,6 +91,16 @@ export function getTargetStatus(run: TypingRun): TargetStatus {
     return "complete";
   }
   return run.missCount > 0 ? "missed" : "typing";
+}
+
+/** The typed text for display: inside a word, its last letter takes the joined form that it has in the target. */
+export function getDisplayedText({
+  typedText,
+  remainingText,
+}: TypingRun): string {
+  const nextCharacter = stripCombiningMarks(remainingText).charAt(0);
+  const isInsideWord = typedText !== "" && containsSyriacLetter(nextCharacter);
+  return isInsideWord ? typedText + ZERO_WIDTH_JOINER : typedText;
 }
 
 export function isLastTarget(run: TypingRun): boolean {
