@@ -60,7 +60,7 @@ function findPealCard(entry: VerbEntry, parse: Parse): CardReference {
 }
 
 function findVerbCard(entry: VerbEntry, parse: Parse): CardReference {
-  const { stem, tense, state } = parse;
+  const { stem, tense } = parse;
   const hasOwnCard = tense === "perfect" || tense === "imperfect";
   switch (stem) {
     case "peal":
@@ -73,11 +73,14 @@ function findVerbCard(entry: VerbEntry, parse: Parse): CardReference {
       if (hasOwnCard) {
         return findCard("eth-stems", `${stem}-${tense}`);
       }
-      return findCard("eth-stems", state ? "participles" : "meaning");
+      return findCard(
+        "eth-stems",
+        tense === "imperative" ? "imperative" : "participles"
+      );
     case "ettaphal":
       return findCard("eth-stems", "ettaphal");
     default:
-      return findCard("pael-aphel", "stems");
+      return findCard("pael-aphel", "four-letter");
   }
 }
 

@@ -74,6 +74,10 @@ describe("findUniqueGloss", () => {
     expect(findUniqueGloss("ܓܰܒܪ̈ܶܐ", "en")).toMatch(/^man/);
   });
 
+  it("returns the gloss of a vocalized headword that has other readings", () => {
+    expect(findUniqueGloss("ܠܰܚܡܳܐ", "en")).toBe("bread");
+  });
+
   it("returns the other language for a cached word", () => {
     findUniqueGloss("ܓܰܒܪ̈ܶܐ", "en");
 

@@ -33,13 +33,19 @@ export function describeReadings(word: string, locale: Locale): WordReading[] {
 }
 
 function computeUniqueGloss(word: string): LocalizedText | null {
-  const [likeliest, ...others] = analyzeWord(word);
+  const forms = analyzeWord(word);
+  // A vocalized headword is its own dictionary form: ܠܰܚܡܳܐ is "bread", not "to a father-in-law".
+  const headwordForms = forms.filter(
+    ({ text, entry }) => text === word && entry.lemma === word
+  );
+  const [likeliest, ...others] =
+    headwordForms.length > 0 ? headwordForms : forms;
   return likeliest && others.every(({ entry }) => entry === likeliest.entry)
     ? getFormGloss(likeliest)
     : null;
 }
 
-/** The gloss of `word` if all its readings have one dictionary form. Cached, for list rows. */
+/** The gloss of `word` if it has a single dictionary form. Cached, for list rows. */
 export function findUniqueGloss(word: string, locale: Locale): string | null {
   if (!uniqueGlossCache.has(word)) {
     if (uniqueGlossCache.size >= MAX_CACHED_GLOSS_COUNT) {

@@ -37,6 +37,8 @@ describe("transliterateForm", () => {
     ["lebbhon", "ܠܶܒܳܐ", { number: "singular", suffix: "3mp" }],
     ["mdi(n)ttā", "ܡܕܺܝܢ̱ܬܳܐ", EMPHATIC],
     ["(ʾ)nāšā", "ܐ̱ܢܳܫܳܐ", EMPHATIC],
+    ["ʾa(n)ttā", "ܐܰܢ̱ܬܬܳܐ", EMPHATIC],
+    ["ʾa(n)ttat", "ܐܰܢ̱ܬܬܳܐ", { number: "singular", state: "construct" }],
     ["ṣlotā", "ܨܠܽܘܬܳܐ", EMPHATIC],
     ["kēpā", "ܟܺܐܦܳܐ", EMPHATIC],
     ["ḥubbā", "ܚܽܘܒܳܐ", EMPHATIC],
@@ -75,6 +77,7 @@ describe("transliterateForm", () => {
     ["hennon", "ܗܽܘ", "pronoun", { person: "3mp" }],
     ["(h)w", "ܗܽܘ", "pronoun", { enclitic: "3ms" }],
     ["ḥdaʿesrē", "ܚܕܰܥܣܰܪ", "numeral", { gender: "feminine" }],
+    ["w-a(y)k", "ܐܰܝܟ", "preposition", { proclitics: ["waw"] }],
     ["kol", "ܟܽܠ", "particle", {}],
     ["kolleh", "ܟܽܠ", "particle", { suffix: "3ms" }],
   ])("writes the function word %s", (expected, lemma, partOfSpeech, parse) => {

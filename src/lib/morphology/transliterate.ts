@@ -1,6 +1,7 @@
 import type { WordForm } from "./entry";
 import { detachProclitics, type MarkedLetter } from "./marked-letters";
 import { isDoubled } from "./transliteration/doubling";
+import { IRREGULAR_TRANSLITERATIONS } from "./transliteration/lemma-facts";
 import { transliterateVowel } from "./transliteration/vowel-quality";
 
 const CONSONANTS: Record<string, string> = {
@@ -89,7 +90,8 @@ function transliterateWord(
     word.replace(SHIFTED_VOWEL_PATTERN, "ܐ$1ܐ"),
     procliticCount
   );
-  const hostText = transliterateLetters(host, form);
+  const regularText = transliterateLetters(host, form);
+  const hostText = IRREGULAR_TRANSLITERATIONS.get(regularText) ?? regularText;
   return [
     ...proclitics.map(
       ({ letter, vowel }) => CONSONANTS[letter] + (vowel ?? "")

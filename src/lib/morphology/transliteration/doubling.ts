@@ -144,14 +144,20 @@ function hasAbsorbedNun(
   index: number,
   { enclitic }: Parse
 ): boolean {
-  const isLastTaw =
-    letters[index]?.letter === "ܬ" &&
-    letters.slice(index + 1).every(({ letter }) => letter !== "ܬ");
   const previous = letters[index - 1];
+  if (
+    !previous ||
+    letters[index]?.letter !== "ܬ" ||
+    isWrittenTwice(letters, index)
+  ) {
+    return false;
+  }
   const followsSilentNun =
-    previous?.letter === "ܢ" && previous.hasLineaOccultans;
-  const isContracted = Boolean(enclitic?.startsWith("2")) && Boolean(previous);
-  return isLastTaw && (followsSilentNun || isContracted);
+    previous.letter === "ܢ" && previous.hasLineaOccultans;
+  const isLastTaw = letters
+    .slice(index + 1)
+    .every(({ letter }) => letter !== "ܬ");
+  return followsSilentNun || (isLastTaw && Boolean(enclitic?.startsWith("2")));
 }
 
 /** Whether `letters[index]` is pronounced double. `letters` excludes proclitics. */

@@ -45,20 +45,9 @@ export const DOUBLED_LETTER_BY_LEMMA = new Map([
   ["ܐܰܦ̈ܶܐ", "ܦ"],
   ["ܟܽܠ", "ܠ"],
   ["ܐܶܠܽܘܠܳܐ", "ܠ"],
-  ["ܐܶܓܰܪܬܳܐ", "ܓ"],
   ["ܚܽܘܒܳܐ", "ܒ"],
-  ["ܡܶܠܬܳܐ", "ܠ"],
-  ["ܥܶܠܬܳܐ", "ܠ"],
-  ["ܫܰܒܬܳܐ", "ܒ"],
-  ["ܓܰܢܬܳܐ", "ܢ"],
-  ["ܟܰܠܬܳܐ", "ܠ"],
-  ["ܝܰܡܬܳܐ", "ܡ"],
-  ["ܪܶܓܬܳܐ", "ܓ"],
-  ["ܕܽܘܟܬܳܐ", "ܟ"],
-  ["ܐܽܘܡܬܳܐ", "ܡ"],
   ["ܟܽܘܒܳܐ", "ܒ"],
   ["ܟܽܘܬܺܝܢܳܐ", "ܬ"],
-  ["ܚܶܛܬܳܐ", "ܛ"],
   ["ܝܽܘܚܰܢܳܢ", "ܢ"],
 ]);
 
@@ -69,3 +58,9 @@ export const LEMMAS_WITHOUT_DOUBLING = [
   "ܐܶܣܛܪܰܛܺܝܳܘܛܳܐ",
   "ܐܶܘܰܢܓܶܠܺܝܳܘܢ",
 ];
+
+/** Single words whose spelling hides their sound, keyed by what the rules give. */
+export const IRREGULAR_TRANSLITERATIONS = new Map([
+  ["ʾayk", "ʾa(y)k"],
+  ["bātē", "bāttē"],
+]);
