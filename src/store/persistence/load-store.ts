@@ -11,10 +11,24 @@ import { entriesCollection } from "@/store/lookup-entries";
 import { settingsCollection } from "@/store/settings";
 import { sourcesCollection } from "@/store/sources";
 import { typingCollection } from "@/store/typing";
+import type { Collection } from "./collection";
 import {
   type PersistenceContext,
   persistCollection,
 } from "./persist-collection";
+
+// An atom is invariant in its value type, so a list of different collections needs a cast.
+export const COLLECTIONS = [
+  settingsCollection,
+  draftCollection,
+  sourcesCollection,
+  entriesCollection,
+  attemptsCollection,
+  mistakesCollection,
+  sessionsCollection,
+  grammarProgressCollection,
+  typingCollection,
+] as Collection<unknown>[];
 
 export interface LoadedStore {
   flushChanges(): void;
@@ -29,17 +43,9 @@ export async function loadStore(
 ): Promise<LoadedStore> {
   const store = createStore();
   const context = { storage, store, onWriteError };
-  const collections = await Promise.all([
-    persistCollection(settingsCollection, context),
-    persistCollection(draftCollection, context),
-    persistCollection(sourcesCollection, context),
-    persistCollection(entriesCollection, context),
-    persistCollection(attemptsCollection, context),
-    persistCollection(mistakesCollection, context),
-    persistCollection(sessionsCollection, context),
-    persistCollection(grammarProgressCollection, context),
-    persistCollection(typingCollection, context),
-  ]);
+  const collections = await Promise.all(
+    COLLECTIONS.map((collection) => persistCollection(collection, context))
+  );
 
   return {
     store,
