@@ -16,6 +16,12 @@ jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
 }));
 
+// The preset's native mock lacks the Android haptic types.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
