@@ -8,8 +8,7 @@ import { Screen } from "@/components/layout/Screen";
 import { UnavailableScreen } from "@/components/layout/UnavailableScreen";
 import { Button } from "@/components/ui/button";
 import { DoubleTapGuard } from "@/components/ui/double-tap-guard";
-import { getQuestion } from "@/content/course";
-import { useLocale } from "@/hooks/use-locale";
+import { getCorrectIndex } from "@/content/course";
 import { useSession } from "@/hooks/use-session";
 import { useTopicTitle } from "@/hooks/use-topic-title";
 import { scoreSession } from "@/lib/drills/results";
@@ -20,17 +19,13 @@ export function SessionResultScreen({
   route,
 }: StackScreenProps<"SessionResult">): ReactNode {
   const { t } = useLingui();
-  const locale = useLocale();
   const session = useSession(route.params.sessionId);
   const topicTitle = useTopicTitle(session?.questionIds ?? []);
 
   if (!session) {
     return <UnavailableScreen title={t`Drills`} />;
   }
-  const score = scoreSession(
-    session,
-    (questionId) => getQuestion(questionId, locale)?.correctIndex
-  );
+  const score = scoreSession(session, getCorrectIndex);
   const summary = <ScoreSummary score={score} topicTitle={topicTitle} />;
 
   return (

@@ -38,7 +38,9 @@ const MistakeSummary = memo(function MistakeSummary({
 
   return question ? (
     <QuestionSummary syriacText={question.subject}>
-      <RichText variant="label">{question.instruction}</RichText>
+      <RichText className="text-[15px] leading-[22px]" variant="label">
+        {question.instruction}
+      </RichText>
       <Text tone="muted" variant="caption">
         {details.join(" · ")}
       </Text>

@@ -56,7 +56,7 @@ export function OptionButton({
       pointerEvents={isAnswered ? "none" : undefined}
       testID="option"
     >
-      <View className={isSyriac ? "flex-1 ps-7" : "flex-1 py-2"}>
+      <View className={isSyriac ? "-my-1 flex-1 ps-7" : "flex-1 py-1"}>
         <CourseText
           align={isSyriac ? "center" : "start"}
           syriacFontSize={syriacFontSize}

@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from "react-native";
 import { useTextWidth } from "@/hooks/use-text-width";
 import type { Question } from "@/lib/course/types";
 import { shuffleItems } from "@/lib/drills/selection";
-import { fitSyriacFontSize } from "@/lib/syriac/text-width";
+import { fitPhraseFontSize } from "@/lib/syriac/text-width";
 import { OptionButton, type OptionStatus } from "./OptionButton";
 
 /** The screen's gutters, and an option's padding, border and icon on both sides. */
 const HORIZONTAL_INSET = 120;
-const MAX_FONT_SIZE = 30;
+const FONT_SIZES = { maxFontSize: 30, wrappedFontSize: 24 };
 /** The options are taller on a taller screen. */
 const WINDOW_HEIGHT_RATIO = 0.32;
 
@@ -29,10 +29,10 @@ export function OptionList({
   const [shuffledIndexes] = useState(() =>
     shuffleItems([...options.keys()], Math.random)
   );
-  const syriacFontSize = fitSyriacFontSize(
-    options.flatMap((option) => option.split(" ")),
+  const syriacFontSize = fitPhraseFontSize(
+    options,
     useTextWidth(HORIZONTAL_INSET),
-    MAX_FONT_SIZE
+    FONT_SIZES
   );
 
   function getOptionStatus(optionIndex: number): OptionStatus {

@@ -1,8 +1,10 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CourseText } from "@/components/syriac/CourseText";
 import { useTextWidth } from "@/hooks/use-text-width";
 import { estimateSyriacWidth } from "@/lib/syriac/text-width";
+import { scriptStyleAtom } from "@/store/settings";
 
 /** The screen's gutters, and the row's padding, icon and gaps. */
 const HORIZONTAL_INSET = 108;
@@ -20,12 +22,14 @@ export function QuestionSummary({
   syriacText,
   children,
 }: QuestionSummaryProps): ReactNode {
+  const scriptStyle = useAtomValue(scriptStyleAtom);
   const rowWidth = useTextWidth(HORIZONTAL_INSET);
 
   if (syriacText === null) {
     return <View className="flex-1 py-3">{children}</View>;
   }
-  const widthRatio = (estimateSyriacWidth(syriacText) * FONT_SIZE) / rowWidth;
+  const widthRatio =
+    (estimateSyriacWidth(syriacText, scriptStyle) * FONT_SIZE) / rowWidth;
   if (widthRatio > MAX_INLINE_WIDTH_RATIO) {
     return (
       <View className="flex-1 pt-1 pb-3">
@@ -35,7 +39,7 @@ export function QuestionSummary({
     );
   }
   return (
-    <View className="flex-1 flex-row items-center gap-2">
+    <View className="flex-1 flex-row items-center gap-1">
       <View className="py-3" style={{ flex: 1 - widthRatio }}>
         {children}
       </View>

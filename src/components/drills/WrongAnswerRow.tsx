@@ -34,7 +34,9 @@ export function WrongAnswerRow({
         onPress={() => navigation.navigate("MistakeDetail", { questionId })}
       >
         <QuestionSummary syriacText={subject}>
-          <RichText variant="caption">{instruction}</RichText>
+          {subject ? null : (
+            <RichText variant="caption">{instruction}</RichText>
+          )}
           <RichText tone="success" variant="label">
             {options[correctIndex] ?? ""}
           </RichText>

@@ -21,7 +21,7 @@ export function DeckControls({
   const dotIndexes = Array.from({ length: cardCount }, (_, index) => index);
 
   return (
-    <View className="gap-3 px-4 pt-2 pb-3">
+    <View className="gap-3 px-4 pb-3">
       <View aria-hidden className="flex-row justify-center gap-1.5">
         {dotIndexes.map((dotIndex) => (
           <View

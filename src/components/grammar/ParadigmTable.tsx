@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import {
@@ -12,11 +13,17 @@ import { MAX_FITTED_FONT_SCALE, useTextWidth } from "@/hooks/use-text-width";
 import type { ExampleTable, GrammarCard } from "@/lib/course/types";
 import { COLUMN_GAP, computeTableLayout } from "@/lib/grammar/table-layout";
 import type { TextDirection } from "@/lib/locale";
+import { isSyriacOnly } from "@/lib/syriac/text-width";
+import { scriptStyleAtom } from "@/store/settings";
 import { Transliteration } from "./Transliteration";
 
 /** The screen's gutters and the card's padding and border. */
 const HORIZONTAL_INSET = 66;
-const ROW_STYLE = { flexDirection: "row", columnGap: COLUMN_GAP } as const;
+const ROW_STYLE = {
+  alignItems: "center",
+  flexDirection: "row",
+  columnGap: COLUMN_GAP,
+} as const;
 
 function getColumnAlignment(
   position: number,
@@ -44,7 +51,11 @@ export function ParadigmTable({
   highlightedRowIndex,
 }: ParadigmTableProps): ReactNode {
   const direction = useTextDirection();
-  const layout = computeTableLayout(content, useTextWidth(HORIZONTAL_INSET));
+  const layout = computeTableLayout(
+    content,
+    useTextWidth(HORIZONTAL_INSET),
+    useAtomValue(scriptStyleAtom)
+  );
   const columns = layout.columns.map((column, position) => ({
     ...column,
     align: getColumnAlignment(position, layout.columns.length, direction),
@@ -57,7 +68,7 @@ export function ParadigmTable({
 
   return (
     <View>
-      <View className="items-end pb-2" style={ROW_STYLE}>
+      <View className="pb-2" style={ROW_STYLE}>
         {columns.map(({ columnIndex, weight, align }) => (
           <RichText
             className={TEXT_ALIGNMENT_CLASS_NAMES[align]}
@@ -76,7 +87,7 @@ export function ParadigmTable({
           accessible
           aria-selected={isHighlighted}
           className={mergeClassNames(
-            "min-h-11 justify-center border-border border-t py-1",
+            "min-h-11 justify-center border-border border-t",
             isHighlighted && "-mx-4 bg-primary-tint px-4"
           )}
           key={rowIndex}
@@ -84,16 +95,22 @@ export function ParadigmTable({
         >
           {layout.stackedColumnIndexes.map((columnIndex) => (
             <RichText
-              className="pt-1.5"
+              className="-mb-1 pt-2"
               key={columnIndex}
               variant={isHighlighted ? "label" : "body"}
             >
               {cells[columnIndex] ?? ""}
             </RichText>
           ))}
-          <View className="items-center" style={ROW_STYLE}>
+          <View style={layout.isStaggered ? undefined : ROW_STYLE}>
             {columns.map(({ columnIndex, weight, align }) => (
-              <View key={columnIndex} style={{ flex: weight }}>
+              <View
+                className={
+                  isSyriacOnly(cells[columnIndex] ?? "") ? undefined : "py-2"
+                }
+                key={columnIndex}
+                style={layout.isStaggered ? undefined : { flex: weight }}
+              >
                 <CourseText
                   align={align}
                   maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}

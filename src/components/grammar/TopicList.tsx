@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { SyriacText } from "@/components/syriac/SyriacText";
@@ -9,23 +10,22 @@ import { Tile } from "@/components/ui/tile";
 import { getDrillTopics } from "@/content/course";
 import { useLocale } from "@/hooks/use-locale";
 import type { DrillTopic } from "@/lib/course/types";
-import { fitSyriacFontSize } from "@/lib/syriac/text-width";
+import { estimateSyriacWidth } from "@/lib/syriac/text-width";
+import { scriptStyleAtom } from "@/store/settings";
 
-const EMBLEM_WIDTH = 44;
-const MAX_EMBLEM_FONT_SIZE = 22;
+const EMBLEM_WIDTH = 40;
+const MAX_EMBLEM_FONT_SIZE = 24;
 
 function EmblemTile({ emblem }: { emblem: string }): ReactNode {
+  const widthInEm = estimateSyriacWidth(emblem, useAtomValue(scriptStyleAtom));
+
   return (
     <Tile>
       <SyriacText
         align="center"
         allowFontScaling={false}
         className="w-20 max-w-20"
-        fontSize={fitSyriacFontSize(
-          [emblem],
-          EMBLEM_WIDTH,
-          MAX_EMBLEM_FONT_SIZE
-        )}
+        fontSize={Math.min(MAX_EMBLEM_FONT_SIZE, EMBLEM_WIDTH / widthInEm)}
         tone="primary"
       >
         {emblem}

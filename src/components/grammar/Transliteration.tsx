@@ -27,7 +27,7 @@ export function Transliteration({
   return (
     <Text
       className={mergeClassNames(
-        "-mt-1 pb-1 italic",
+        "-mt-1.5 pb-1 italic",
         TEXT_ALIGNMENT_CLASS_NAMES[align]
       )}
       maxFontSizeMultiplier={1.3}

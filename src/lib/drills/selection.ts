@@ -1,7 +1,7 @@
 const SESSION_QUESTION_COUNT = 10;
 
 /** Returns a number in [0, 1), like `Math.random`. */
-type RandomSource = () => number;
+export type RandomSource = () => number;
 
 /** Draws up to `count` of `items` uniformly at random, without replacement. */
 function sampleItems<T>(items: T[], count: number, random: RandomSource): T[] {

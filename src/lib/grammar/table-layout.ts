@@ -1,14 +1,12 @@
 import type { ExampleTable } from "@/lib/course/types";
-import {
-  estimateSyriacWidth,
-  fitSyriacFontSize,
-  isSyriacOnly,
-} from "@/lib/syriac/text-width";
+import type { ScriptStyle } from "@/lib/syriac/script-style";
+import { estimateSyriacWidth, isSyriacOnly } from "@/lib/syriac/text-width";
 
 export const COLUMN_GAP = 10;
 
 const MAX_FONT_SIZE = 30;
 const MIN_UNSTACKED_FONT_SIZE = 28;
+const MIN_FONT_SIZE = 24;
 // Average character widths of the system font, in points.
 const TEXT_CHARACTER_WIDTH = 8.5;
 const TRANSLITERATION_CHARACTER_WIDTH = 7;
@@ -17,27 +15,37 @@ const MAX_TEXT_LINE_COUNT = 2;
 export interface TableLayout {
   /** The columns that stand side by side. `weight` is a share of the row's width. */
   columns: { columnIndex: number; weight: number }[];
+  /** True if even `columns` are too wide, so that each takes its own line. */
+  isStaggered: boolean;
   /** The text columns that take a line of their own above `columns`. */
   stackedColumnIndexes: number[];
   syriacFontSize: number;
 }
 
 interface Column {
+  /** The width in em of the widest Syriac cell, or 0 in a text column. */
+  cellWidth: number;
   columnIndex: number;
   heading: string;
-  syriacCells: string[];
   textCells: string[];
   transliterations: string[];
+  /** The width in em of the widest Syriac word, or 0 in a text column. */
+  wordWidth: number;
 }
 
-function listColumns({ table, transliterations }: ExampleTable): Column[] {
+function listColumns(
+  { table, transliterations }: ExampleTable,
+  scriptStyle: ScriptStyle
+): Column[] {
   const [headings = [], ...rows] = table;
   return headings.map((heading, columnIndex) => {
     const cells = rows.map((row) => row[columnIndex] ?? "");
+    const syriacCells = cells.filter(isSyriacOnly);
     return {
       columnIndex,
       heading,
-      syriacCells: cells.filter(isSyriacOnly),
+      cellWidth: getMaxWidth(syriacCells, scriptStyle),
+      wordWidth: getMaxWidth(splitWords(syriacCells), scriptStyle),
       textCells: cells.filter((cell) => !isSyriacOnly(cell)),
       transliterations: transliterations.map((row) => row[columnIndex] ?? ""),
     };
@@ -50,6 +58,13 @@ function splitWords(texts: string[]): string[] {
 
 function getMaxLength(texts: string[]): number {
   return Math.max(0, ...texts.map((text) => text.length));
+}
+
+function getMaxWidth(texts: string[], scriptStyle: ScriptStyle): number {
+  return Math.max(
+    0,
+    ...texts.map((text) => estimateSyriacWidth(text, scriptStyle))
+  );
 }
 
 function sumValues(values: number[]): number {
@@ -67,9 +82,7 @@ function measureColumn(
     textWidth / MAX_TEXT_LINE_COUNT,
     getMaxLength(splitWords(texts)) * TEXT_CHARACTER_WIDTH,
     getMaxLength(column.transliterations) * TRANSLITERATION_CHARACTER_WIDTH,
-    ...column.syriacCells.map(
-      (cell) => estimateSyriacWidth(cell) * syriacFontSize
-    )
+    column.cellWidth * syriacFontSize
   );
   return { minWidth, maxWidth: Math.max(minWidth, textWidth) };
 }
@@ -96,6 +109,7 @@ function computeUnstackedLayout(
       columnIndex,
       weight: minWidth + (maxWidth - minWidth) * growthRatio,
     })),
+    isStaggered: false,
     stackedColumnIndexes: [],
     syriacFontSize,
   };
@@ -106,30 +120,34 @@ function computeStackedLayout(
   columns: Column[],
   tableWidth: number
 ): TableLayout {
-  const syriacColumns = columns.filter(
-    ({ syriacCells }) => syriacCells.length > 0
-  );
-  const columnWidth =
-    (tableWidth + COLUMN_GAP) / Math.max(1, syriacColumns.length) - COLUMN_GAP;
-  const words = splitWords(columns.flatMap(({ syriacCells }) => syriacCells));
+  const syriacColumns = columns.filter(({ wordWidth }) => wordWidth > 0);
+  const wordWidths = syriacColumns.map(({ wordWidth }) => wordWidth);
+  const contentWidth = tableWidth - COLUMN_GAP * (syriacColumns.length - 1);
+  const sideBySideFontSize = contentWidth / sumValues(wordWidths);
+  const isStaggered = sideBySideFontSize < MIN_FONT_SIZE;
+  const fontSize = isStaggered
+    ? tableWidth / Math.max(...wordWidths)
+    : sideBySideFontSize;
   return {
-    columns: syriacColumns.map(({ columnIndex }) => ({
+    columns: syriacColumns.map(({ columnIndex, wordWidth }) => ({
       columnIndex,
-      weight: 1,
+      weight: wordWidth * fontSize,
     })),
+    isStaggered,
     stackedColumnIndexes: columns
-      .filter((column) => !syriacColumns.includes(column))
+      .filter(({ wordWidth }) => wordWidth === 0)
       .map(({ columnIndex }) => columnIndex),
-    syriacFontSize: fitSyriacFontSize(words, columnWidth, MAX_FONT_SIZE),
+    syriacFontSize: Math.min(MAX_FONT_SIZE, Math.floor(fontSize)),
   };
 }
 
 /** Fits `exampleTable` into `tableWidth` without breaking a Syriac word. */
 export function computeTableLayout(
   exampleTable: ExampleTable,
-  tableWidth: number
+  tableWidth: number,
+  scriptStyle: ScriptStyle
 ): TableLayout {
-  const columns = listColumns(exampleTable);
+  const columns = listColumns(exampleTable, scriptStyle);
   return (
     computeUnstackedLayout(columns, tableWidth, MAX_FONT_SIZE) ??
     computeUnstackedLayout(columns, tableWidth, MIN_UNSTACKED_FONT_SIZE) ??
