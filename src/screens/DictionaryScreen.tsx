@@ -8,7 +8,7 @@ import {
   useEffectEvent,
   useState,
 } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { EntryLists } from "@/components/dictionary/EntryLists";
 import { LookupField } from "@/components/dictionary/LookupField";
 import { PassageChips } from "@/components/dictionary/PassageChips";
@@ -30,6 +30,9 @@ import {
 } from "@/store/lookup-query";
 import { selectedSourceAtom } from "@/store/sources";
 
+// Below this height the header gives way to the keyboard, so that the analysis card fits.
+const SHORT_SCREEN_HEIGHT = 650;
+
 export function DictionaryScreen({
   navigation,
   route,
@@ -41,6 +44,7 @@ export function DictionaryScreen({
   const validateQuery = useSetAtom(validateQueryAtom);
   const sourceId = useAtomValue(selectedSourceAtom).id;
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const sentText = route.params?.text;
 
   const closeKeyboard = useCallback(() => setIsKeyboardOpen(false), []);
@@ -78,8 +82,12 @@ export function DictionaryScreen({
 
   return (
     <Screen>
-      <TabHeader title={t`Dictionary`} />
-      <View className="gap-2 px-4 pb-2.5">
+      {isKeyboardOpen && isShortScreen ? (
+        <View className="h-2" />
+      ) : (
+        <TabHeader title={t`Dictionary`} />
+      )}
+      <View className="gap-2 px-4">
         <LookupField
           editor={editor}
           isKeyboardOpen={isKeyboardOpen}
@@ -97,19 +105,23 @@ export function DictionaryScreen({
         </View>
       </View>
       <View className="flex-1 overflow-hidden">
-        <ScrollView
-          alwaysBounceVertical={false}
-          className={isKeyboardOpen ? "grow-0" : "max-h-[60%] grow-0"}
-          keyboardShouldPersistTaps="always"
-        >
-          <PassageChips isHidden={isKeyboardOpen} />
-          <QueryAnalysis
-            isKeyboardOpen={isKeyboardOpen}
-            onLookUp={lookUpWord}
-          />
-        </ScrollView>
+        <View className={isKeyboardOpen ? "shrink" : "max-h-[70%]"}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+          >
+            <PassageChips isHidden={isKeyboardOpen} />
+            <QueryAnalysis
+              isKeyboardOpen={isKeyboardOpen}
+              onLookUp={lookUpWord}
+            />
+          </ScrollView>
+        </View>
         <View className="flex-1">
-          <EntryLists onInteraction={closeKeyboard} />
+          <EntryLists
+            isCompact={isKeyboardOpen}
+            onInteraction={closeKeyboard}
+          />
         </View>
       </View>
       {isKeyboardOpen ? (

@@ -16,9 +16,13 @@ import {
 import { createListFormat } from "@/lib/storage/list-format";
 import { createCollection } from "./persistence/collection";
 
+// Serializing thousands of entries waits for the next task, so that a star is drawn first.
+const WRITE_DELAY_MS = 1;
+
 export const entriesCollection = createCollection(
   "entries",
-  createListFormat<LookupEntry>(lookupEntrySchema, (entry) => entry.id)
+  createListFormat<LookupEntry>(lookupEntrySchema, (entry) => entry.id),
+  WRITE_DELAY_MS
 );
 
 const entriesAtom = entriesCollection.valueAtom;

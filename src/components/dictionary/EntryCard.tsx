@@ -2,33 +2,40 @@ import { useLingui } from "@lingui/react/macro";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { type AccessibilityActionEvent, View } from "react-native";
-import { SyriacText } from "@/components/syriac/SyriacText";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { findUniqueGloss } from "@/content/analysis/readings";
-import { useEndAlignment } from "@/hooks/use-end-alignment";
 import { useLocale } from "@/hooks/use-locale";
 import { useLookupEntry } from "@/hooks/use-lookup-entry";
 import { useOpenLexicon } from "@/hooks/use-open-lexicon";
+import { useTextDirection } from "@/hooks/use-text-direction";
 import { formatTimestamp } from "@/lib/format-timestamp";
+import {
+  LEFT_TO_RIGHT_MARK,
+  RIGHT_TO_LEFT_MARK,
+} from "@/lib/syriac/characters";
 import { defaultSourceAtom, sourcesAtom } from "@/store/sources";
 import { FavoriteButton } from "./FavoriteButton";
+import { RowWord } from "./RowWord";
 
 interface EntryCardProps {
   entryId: string;
   isInFavoritesList: boolean;
+  /** Lifting the finger at the end of a swipe must not open the entry. */
+  isSwiping: boolean;
   onDelete: () => void;
 }
 
 export function EntryCard({
   entryId,
   isInFavoritesList,
+  isSwiping,
   onDelete,
 }: EntryCardProps): ReactNode {
   const { t } = useLingui();
   const locale = useLocale();
-  const endAlignment = useEndAlignment();
+  const direction = useTextDirection();
   const openLexicon = useOpenLexicon();
   const sources = useAtomValue(sourcesAtom);
   const defaultSource = useAtomValue(defaultSourceAtom);
@@ -41,6 +48,11 @@ export function EntryCard({
   const sourceName = source?.name ?? t`Deleted source`;
   const gloss = findUniqueGloss(entry.word, locale);
   const time = formatTimestamp(entry.lookedUpAt, new Date(), locale);
+  // `sourceName` may be written in the other direction.
+  const directionMark =
+    direction === "rtl" ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+
+  const openEntry = () => openLexicon(entry.word, (source ?? defaultSource).id);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     if (event.nativeEvent.actionName === "delete") {
@@ -59,24 +71,15 @@ export function EntryCard({
           .join(", ")}
         className="min-h-16 flex-1 flex-row items-center"
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => openLexicon(entry.word, (source ?? defaultSource).id)}
+        onPress={isSwiping ? undefined : openEntry}
       >
-        <View className="max-w-[60%] py-2">
+        <View className="shrink py-2">
           {gloss ? <Text numberOfLines={1}>{gloss}</Text> : null}
-          <Text numberOfLines={1} tone="muted" variant="caption">
-            {t`${sourceName} · ${time}`}
+          <Text numberOfLines={2} tone="muted" variant="caption">
+            {`${directionMark}${sourceName}${directionMark} · ${time}`}
           </Text>
         </View>
-        <SyriacText
-          adjustsFontSizeToFit
-          align={endAlignment}
-          className="flex-1"
-          fontSize={28}
-          minimumFontScale={0.6}
-          numberOfLines={1}
-        >
-          {entry.word}
-        </SyriacText>
+        <RowWord word={entry.word} />
       </Touchable>
     </Card>
   );

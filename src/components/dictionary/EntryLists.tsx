@@ -6,18 +6,22 @@ import { memo, type ReactNode, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { Text } from "@/components/ui/text";
 import { favoriteIdsAtom, historyIdsAtom } from "@/store/lookup-entries";
 import { EntryRow } from "./EntryRow";
 
 type ListName = "history" | "favorites";
 
 interface EntryListsProps {
+  /** True while the keyboard leaves no room for the icon of an empty state. */
+  isCompact: boolean;
   /** Called when the user chooses a list or starts to scroll it. */
   onInteraction: () => void;
 }
 
 /** The History and Favorites sub-tabs. */
 export const EntryLists = memo(function EntryLists({
+  isCompact,
   onInteraction,
 }: EntryListsProps): ReactNode {
   const { t } = useLingui();
@@ -25,6 +29,9 @@ export const EntryLists = memo(function EntryLists({
   const [listName, setListName] = useState<ListName>("history");
   const isFavorites = listName === "favorites";
   const entryIds = useAtomValue(isFavorites ? favoriteIdsAtom : historyIdsAtom);
+  const emptyMessage = isFavorites
+    ? t`Star a word to keep it here.`
+    : t`No lookups yet — type a word above.`;
 
   useScrollToTop(listRef);
 
@@ -35,7 +42,7 @@ export const EntryLists = memo(function EntryLists({
 
   return (
     <>
-      <View className="px-4 pb-2.5">
+      <View className="px-4 py-2.5">
         <SegmentedControl
           label={t`Saved words`}
           onChange={selectList}
@@ -52,14 +59,16 @@ export const EntryLists = memo(function EntryLists({
           contentContainerClassName="grow"
           keyboardShouldPersistTaps="always"
         >
-          <EmptyState
-            icon={isFavorites ? "star-outline" : "time-outline"}
-            message={
-              isFavorites
-                ? t`Star a word to keep it here.`
-                : t`No lookups yet — type a word above.`
-            }
-          />
+          {isCompact ? (
+            <Text className="p-4 text-center" tone="muted">
+              {emptyMessage}
+            </Text>
+          ) : (
+            <EmptyState
+              icon={isFavorites ? "star-outline" : "time-outline"}
+              message={emptyMessage}
+            />
+          )}
         </ScrollView>
       ) : (
         <FlashList

@@ -28,11 +28,14 @@ export const EntryRow = memo(function EntryRow({
 
   return (
     <SwipeToDelete itemId={entryId} onDelete={deleteWithUndo}>
-      <EntryCard
-        entryId={entryId}
-        isInFavoritesList={isInFavoritesList}
-        onDelete={deleteWithUndo}
-      />
+      {(isSwiping) => (
+        <EntryCard
+          entryId={entryId}
+          isInFavoritesList={isInFavoritesList}
+          isSwiping={isSwiping}
+          onDelete={deleteWithUndo}
+        />
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
-import { useAtomValue, useSetAtom } from "jotai";
-import type { ReactNode } from "react";
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { SyriacInput } from "@/components/syriac/SyriacInput";
 import { surfaceVariants } from "@/components/ui/card";
@@ -8,16 +8,38 @@ import { mergeClassNames } from "@/components/ui/class-names";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { FieldError } from "@/components/ui/field-error";
 import { IconButton } from "@/components/ui/icon-button";
+import { MAX_FITTED_FONT_SCALE, useTextWidth } from "@/hooks/use-text-width";
 import { MAX_WORD_LENGTH } from "@/lib/lookup/input";
+import { fitWordFontSize, MAX_WORD_FONT_SIZE } from "@/lib/lookup/word-size";
 import {
   isQueryEmptyAtom,
   queryErrorAtom,
   queryTextAtom,
 } from "@/store/lookup-query";
+import { scriptStyleAtom } from "@/store/settings";
 import type { SyriacEditor } from "@/store/syriac-editor";
 
-const INPUT_HEIGHT = 64;
-const MAX_FONT_SCALE = 1.3;
+// One line of SyriacInput with its padding, per point of font size.
+const INPUT_HEIGHT_RATIO = 2.14;
+// The gutters, the two buttons and the padding of the input.
+const RESERVED_WIDTH = 158;
+
+/** Shrinks a long word, which the multiline input would otherwise wrap out of view. */
+function useQueryFontSize(): number {
+  const availableWidth = useTextWidth(RESERVED_WIDTH);
+  const fontSizeAtom = useMemo(
+    () =>
+      atom((get) =>
+        fitWordFontSize(
+          get(queryTextAtom),
+          get(scriptStyleAtom),
+          availableWidth
+        )
+      ),
+    [availableWidth]
+  );
+  return useAtomValue(fontSizeAtom);
+}
 
 function ClearButton(): ReactNode {
   const { t } = useLingui();
@@ -49,7 +71,10 @@ export function LookupField({
   const { t } = useLingui();
   const { fontScale } = useWindowDimensions();
   const error = useAtomValue(queryErrorAtom);
-  const heightScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const fontSize = useQueryFontSize();
+  const heightRatio =
+    INPUT_HEIGHT_RATIO *
+    Math.min(Math.max(fontScale, 1), MAX_FITTED_FONT_SCALE);
   const errorMessages = {
     noSyriacLetter: t`Enter a Syriac word`,
     wordTooLong: t`That word is too long. The limit is ${MAX_WORD_LENGTH} characters.`,
@@ -66,6 +91,7 @@ export function LookupField({
           error && "border-destructive"
         )}
         direction="ltr"
+        style={{ height: MAX_WORD_FONT_SIZE * heightRatio }}
       >
         {isKeyboardOpen ? (
           <IconButton
@@ -76,10 +102,11 @@ export function LookupField({
           />
         ) : null}
         <ClearButton />
-        <View className="flex-1" style={{ height: INPUT_HEIGHT * heightScale }}>
+        <View className="flex-1" style={{ height: fontSize * heightRatio }}>
           <SyriacInput
             className="flex-1"
             editor={editor}
+            fontSize={fontSize}
             isActive={isKeyboardOpen}
             label={t`Word to look up`}
             limitMessage={t`That text is too long. Paste a shorter passage.`}

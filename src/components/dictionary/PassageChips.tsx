@@ -76,7 +76,7 @@ export function PassageChips({ isHidden }: PassageChipsProps): ReactNode {
       aria-hidden={isHidden}
       className={mergeClassNames(
         "flex-row items-center overflow-hidden ps-1.5",
-        isHidden ? "h-0" : "pb-2.5"
+        isHidden ? "h-0" : "pt-2.5"
       )}
       direction="ltr"
     >

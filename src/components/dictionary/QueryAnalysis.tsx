@@ -39,7 +39,7 @@ const AnalysisSlot = memo(function AnalysisSlot({
   );
 
   return (
-    <View className="px-4 pb-2.5">
+    <View className="px-4 pt-2.5">
       {hasWord ? (
         <WordAnalysis
           fallback={placeholder}

@@ -1,20 +1,20 @@
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { SyriacText } from "@/components/syriac/SyriacText";
 import { Card } from "@/components/ui/card";
+import { mergeClassNames } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ReadingLabel } from "@/content/analysis/labels";
 import type { WordReading } from "@/content/analysis/readings";
-import { useEndAlignment } from "@/hooks/use-end-alignment";
 import type { CardReference } from "@/lib/course/types";
+import { RowWord } from "./RowWord";
 
 /** A 44-point touch target around a pill, overlapping the row above and below. */
 export const PILL_TARGET_CLASS_NAME =
-  "-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-[3px]";
+  "-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-[3px] py-[9px]";
 
 interface ParsePillProps {
   label: ReadingLabel;
@@ -28,9 +28,10 @@ function ParsePill({
   const { t } = useLingui();
   const pill = (
     <Pill
-      className={
-        kind === "base" ? "items-center bg-primary/15" : "items-center"
-      }
+      className={mergeClassNames(
+        "items-center rounded-[13px] px-2",
+        kind === "base" && "bg-primary/15"
+      )}
       label={text}
       tone={kind === "base" ? "primary" : "muted"}
     />
@@ -77,11 +78,11 @@ export function ReadingCard({
       {header}
       <Touchable
         aria-label={t`Look up the dictionary form ${lemma}: ${gloss}`}
-        className="flex-row items-center ps-3.5 pe-2.5"
+        className="min-h-15 flex-row items-center ps-3.5 pe-2"
         onPress={() => onLookUp(lemma)}
         testID="dictionary-form"
       >
-        <View className="max-w-[55%] py-2">
+        <View className="shrink py-2">
           <Text maxFontSizeMultiplier={1.3} tone="muted" variant="overline">
             {t`Dictionary form`}
           </Text>
@@ -89,16 +90,10 @@ export function ReadingCard({
             {gloss}
           </Text>
         </View>
-        <SyriacText
-          adjustsFontSizeToFit
-          align={useEndAlignment()}
-          className="-me-1.5 flex-1"
-          numberOfLines={1}
-          tone="primary"
-        >
-          {lemma}
-        </SyriacText>
-        <Icon color="muted-foreground" name="chevron-forward" size={18} />
+        <RowWord tone="primary" word={lemma} />
+        <View className="-ms-1.5">
+          <Icon color="muted-foreground" name="chevron-forward" size={18} />
+        </View>
       </Touchable>
       <View className="flex-row flex-wrap px-[11px]">
         {labels.map((label) => (

@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
@@ -12,7 +12,7 @@ import { useTextDirection } from "@/hooks/use-text-direction";
 const DELETE_THRESHOLD = 96;
 
 interface SwipeToDeleteProps {
-  children: ReactNode;
+  children: (isSwiping: boolean) => ReactNode;
   /** Changes when the list recycles the row for another item. */
   itemId: string;
   onDelete: () => void;
@@ -28,11 +28,13 @@ export function SwipeToDelete({
   const direction = useTextDirection();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const previousItemIdRef = useRef(itemId);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   useLayoutEffect(() => {
     if (previousItemIdRef.current !== itemId) {
       previousItemIdRef.current = itemId;
       swipeableRef.current?.reset();
+      setIsSwiping(false);
     }
   }, [itemId]);
 
@@ -58,13 +60,17 @@ export function SwipeToDelete({
     <DirectionScope className="px-4 pb-2.5" direction="ltr">
       <Swipeable
         leftThreshold={DELETE_THRESHOLD}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={handleOpen}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
         ref={swipeableRef}
         renderLeftActions={direction === "rtl" ? renderAction : undefined}
         renderRightActions={direction === "ltr" ? renderAction : undefined}
         rightThreshold={DELETE_THRESHOLD}
       >
-        <DirectionScope direction={direction}>{children}</DirectionScope>
+        <DirectionScope direction={direction}>
+          {children(isSwiping)}
+        </DirectionScope>
       </Swipeable>
     </DirectionScope>
   );

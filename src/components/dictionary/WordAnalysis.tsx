@@ -3,26 +3,24 @@ import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
-import { SyriacText } from "@/components/syriac/SyriacText";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { describeReadings } from "@/content/analysis/readings";
-import { useEndAlignment } from "@/hooks/use-end-alignment";
 import { useLocale } from "@/hooks/use-locale";
 import type { CardReference } from "@/lib/course/types";
 import { PILL_TARGET_CLASS_NAME, ReadingCard } from "./ReadingCard";
+import { RowWord } from "./RowWord";
 
 function VocalizedFormRow({ text }: { text: string }): ReactNode {
   const { t } = useLingui();
 
   return (
-    <View className="flex-row items-center border-border border-b ps-3.5 pe-6">
+    <View className="flex-row items-center border-border border-b ps-3.5 pe-5">
       <Text tone="muted" variant="overline">{t`Read as`}</Text>
-      <SyriacText align={useEndAlignment()} className="flex-1" fontSize={28}>
-        {text}
-      </SyriacText>
+      <RowWord word={text} />
     </View>
   );
 }
@@ -78,13 +76,14 @@ export function WordAnalysis({
             onPress={() => setIsSheetOpen(true)}
             testID="more-readings"
           >
-            <Text
-              className="font-semibold text-[13px]"
-              maxFontSizeMultiplier={1.4}
-              tone="primary"
-            >
-              {t`${plural(otherCount, { other: "+# more" })}`}
-            </Text>
+            <View className="min-h-[26px] flex-row items-center justify-center rounded-full border border-border bg-card ps-1 pe-0.5">
+              <Text
+                className="font-semibold text-[13px] leading-[18px]"
+                maxFontSizeMultiplier={1.4}
+                tone="primary"
+              >{`+${otherCount}`}</Text>
+              <Icon color="primary" name="chevron-down" size={12} />
+            </View>
           </Touchable>
         ) : null}
       </ReadingCard>

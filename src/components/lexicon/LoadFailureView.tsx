@@ -40,7 +40,8 @@ function describeFailure(
           }
         : {
             ...generalFailure,
-            headline: t`${sourceName} couldn't show this page (error ${statusCode})`,
+            headline: t`${sourceName} couldn't show this page`,
+            advice: t`Error ${statusCode}. Saved to History. Retry, or choose another source below.`,
           };
     }
     case "timeout":

@@ -1,9 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { ScrollView } from "react-native";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useTextDirection } from "@/hooks/use-text-direction";
 import { visibleSourcesAtom } from "@/store/sources";
 
 interface SourceBarProps {
@@ -18,6 +19,14 @@ export function SourceBar({
 }: SourceBarProps): ReactNode {
   const { t } = useLingui();
   const sources = useAtomValue(visibleSourcesAtom);
+  const direction = useTextDirection();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToFirstSource(): void {
+    if (direction === "rtl") {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   // A horizontal scroll view follows the direction that the app started with.
   return (
@@ -26,9 +35,11 @@ export function SourceBar({
         alwaysBounceHorizontal={false}
         contentContainerClassName="grow px-4 py-2"
         horizontal
+        onContentSizeChange={scrollToFirstSource}
+        ref={scrollViewRef}
         showsHorizontalScrollIndicator={false}
       >
-        <View className="grow">
+        <DirectionScope className="grow" direction={direction}>
           <SegmentedControl
             label={t`Look up in`}
             onChange={onSelect}
@@ -38,7 +49,7 @@ export function SourceBar({
             }))}
             value={currentSourceId}
           />
-        </View>
+        </DirectionScope>
       </ScrollView>
     </DirectionScope>
   );

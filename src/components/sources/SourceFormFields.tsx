@@ -45,7 +45,7 @@ export function SourceFormFields({
         label={t`Name`}
         onChangeText={name.field.onChange}
         onSubmitEditing={() => setFocus("urlTemplate")}
-        placeholder={t`My lexicon`}
+        placeholder={t`For example, Class glossary`}
         readOnly={isBuiltIn}
         ref={name.field.ref}
         returnKeyType="next"
@@ -92,7 +92,7 @@ export function SourceFormFields({
       </View>
       <Card className="p-3.5">
         <SwitchRow
-          description={t`Send the word with its vowels and other marks. Most lexicons expect none.`}
+          description={t`Send the word with its vowels. Most lexicons expect none.`}
           label={t`Keep vowels`}
           onChange={keepVowels.field.onChange}
           value={keepVowels.field.value}

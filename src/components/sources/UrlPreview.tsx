@@ -2,11 +2,10 @@ import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { type Control, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { SyriacText } from "@/components/syriac/SyriacText";
+import { RowWord } from "@/components/dictionary/RowWord";
 import { Card } from "@/components/ui/card";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { Text } from "@/components/ui/text";
-import { useEndAlignment } from "@/hooks/use-end-alignment";
 import { buildLookupUrl } from "@/lib/lookup/url";
 import {
   type SourceFields,
@@ -34,9 +33,9 @@ export function UrlPreview({
         <Text className="shrink" role="heading" tone="muted" variant="overline">
           {t`Preview for the word`}
         </Text>
-        <SyriacText align={useEndAlignment()} className="grow" fontSize={28}>
-          {keepVowels ? SAMPLE_WORD : stripCombiningMarks(SAMPLE_WORD)}
-        </SyriacText>
+        <RowWord
+          word={keepVowels ? SAMPLE_WORD : stripCombiningMarks(SAMPLE_WORD)}
+        />
       </View>
       {success ? (
         <DirectionScope className="px-3.5" direction="ltr">
