@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { messages as arabicMessages } from "@/locales/ar.po";
 import { messages as englishMessages } from "@/locales/en.po";
 import {
-  IGNORE_DIRECTION_MARKS,
   openTab,
   pressButton,
   pressControl,
@@ -66,7 +65,7 @@ it("uses the Arabic plural form for 3 to 10", async () => {
   await openTab("القواعد");
 
   expect(
-    screen.queryAllByText(/\b[3-9] بطاقات/, IGNORE_DIRECTION_MARKS)
+    screen.queryAllByText(/\b[3-9] بطاقات/, { includeHiddenElements: true })
   ).not.toHaveLength(0);
 });
 
