@@ -107,8 +107,8 @@ export const DEMONSTRATIVE_CARDS: CardDefinition[] = [
     title: { en: "The relative: who, which, that", ar: "الاسم الموصول" },
     build: () => ({
       body: {
-        en: "One letter, dalath, does the work of “who”, “which” and “that”. It is joined to the front of the next word, and is the same for every gender and number.\n\nFor “he who” or “those who”, put a word for “that” or “which” before it.",
-        ar: "حرف واحد هو الدال يقوم مقام «الذي» و«التي» و«الذين». يتصل بأول الكلمة التالية، ولا يتغيّر بتغيّر الجنس والعدد.\n\nوإذا لم يسبقه اسم جاء قبله غالبًا اسم إشارة أو صيغة من صيغ «أيّ».",
+        en: "One letter, dalath, does the work of “who”, “which” and “that”. It is joined to the front of the next word, and is the same for every gender and number. Before a letter with no vowel, it is *da-*.\n\nFor “he who” or “those who”, put a word for “that” or “which” before it.",
+        ar: "حرف واحد هو الدال يقوم مقام «الذي» و«التي» و«الذين». يتصل بأول الكلمة التالية، ولا يتغيّر بتغيّر الجنس والعدد، ويُفتح إذا تلاه ساكن.\n\nوإذا لم يسبقه اسم جاء قبله غالبًا اسم إشارة أو صيغة من صيغ «أيّ».",
       },
       table: buildParadigmTable(RELATIVE_ROWS, EXAMPLE_HEADINGS),
     }),

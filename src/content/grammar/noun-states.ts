@@ -70,7 +70,7 @@ export const NOUN_STATE_CARDS: CardDefinition[] = [
     build: () => ({
       body: {
         en: "To make a noun plural, change masculine *-ā* to *-ē*, and feminine *-tā* to *-ātā*. A plural noun is also written with seyame, the two dots.",
-        ar: "يُجمع المذكر بإبدال النهاية *-ā* إلى *-ē*، والمؤنث بإبدال *-tā* إلى *-ātā*، وتوضع على الجمع نقطتا السيامي. فالجمع يكون بتغيير النهاية، لا بالتكسير.",
+        ar: "يُجمع المذكر بتحويل النهاية *-ā* إلى *-ē*، والمؤنث بتحويل *-tā* إلى *-ātā*، وتوضع على الجمع نقطتا السيامي. فالقياس في الجمع تغيير النهاية، لا التكسير.",
       },
       table: {
         headings: PLURAL_HEADINGS,
@@ -180,7 +180,7 @@ export const NOUN_STATE_CARDS: CardDefinition[] = [
     title: { en: "Using the construct", ar: "مواضع حالة الإضافة" },
     build: () => ({
       body: {
-        en: "A noun in the construct leans on the noun right after it, and the pair means “the one of the other”. Only the first noun changes.\n\nThe construct is mostly found in set phrases. Elsewhere, Syriac says “of” with the letter dalath.",
+        en: "A noun in the construct stands right before another noun, with no word for “of”: “son king” means “the son of the king”. Only the first noun changes.\n\nThe construct is mostly found in set phrases. Elsewhere, Syriac says “of” with the letter dalath.",
         ar: "يأتي المضاف في حالة الإضافة ويليه المضاف إليه مباشرةً، كما في العربية. ولا يتغيّر إلا المضاف.\n\nيغلب هذا التركيب في العبارات الثابتة. أما في غيرها فالأكثر أن تكون الإضافة بحرف الدال.",
       },
       table: buildParadigmTable(CONSTRUCT_ROWS, EXAMPLE_HEADINGS),

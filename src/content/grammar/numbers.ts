@@ -32,7 +32,7 @@ export const NUMBER_CARDS: CardDefinition[] = [
       const oneMan = joinWords(getNoun("man"), getNumeral(1, "masculine"));
       return {
         body: {
-          en: prose`A number has one form for masculine nouns and another for feminine nouns.\n\n“One” often follows its noun, and can mean “a certain”: ${oneMan} “a certain man”.`,
+          en: prose`Each number up to nineteen has one form for masculine nouns and another for feminine nouns.\n\n“One” often follows its noun, and can mean “a certain”: ${oneMan} “a certain man”.`,
           ar: prose`يوافق الواحد والاثنان المعدود في التذكير والتأنيث. ويُعبَّر عن المثنى بالعدد «اثنان» مع الجمع.\n\nوكثيرًا ما يأتي «واحد» بعد الاسم فيفيد التنكير: ${oneMan} «رجلٌ ما».`,
         },
         table: createCardinalTable([1, 2]),
@@ -72,8 +72,8 @@ export const NUMBER_CARDS: CardDefinition[] = [
     title: { en: "The teens", ar: "الأعداد المركّبة" },
     build: () => ({
       body: {
-        en: "From eleven to nineteen, the unit and “ten” are joined in one word. It ends in *-ʿsar* with masculine nouns and in *-ʿesrē* with feminine nouns.\n\nSpellings vary from text to text, so recognize them by these endings.",
-        ar: "من أحد عشر إلى تسعة عشر تُركَّب الآحاد مع العشرة في كلمة واحدة، نهايتها *-ʿsar* مع المذكر و*-ʿesrē* مع المؤنث.\n\nويختلف رسمها من نص إلى آخر، فتعرَّف إليها بهاتين النهايتين.",
+        en: "From eleven to nineteen, the unit and “ten” are joined in one word. It ends in *-ʿsar* with masculine nouns and in *-ʿesrē* with feminine nouns. The feminine is often written with seyame.\n\nSpellings vary from text to text, so recognize them by these endings.",
+        ar: "من أحد عشر إلى تسعة عشر تُركَّب الآحاد مع العشرة في كلمة واحدة، نهايتها *-ʿsar* مع المذكر و*-ʿesrē* مع المؤنث، وكثيرًا ما تُكتب صيغة المؤنث بالسيامي.\n\nويختلف رسمها من نص إلى آخر، فتعرَّف إليها بهاتين النهايتين.",
       },
       table: createCardinalTable([11, 12, 13, 14]),
     }),

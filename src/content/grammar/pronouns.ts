@@ -39,8 +39,8 @@ export const PRONOUN_CARDS: CardDefinition[] = [
     title: { en: "Saying “am” and “is”", ar: "الضمير الرابط" },
     build: () => ({
       body: {
-        en: "Syriac needs no verb for “am”, “is” or “are”. It says the main word first and adds a short pronoun, called an enclitic because it leans on the word before it.\n\nThe two are read as one word. After a consonant, “he is” sounds as *-u* and “she is” as *-i*: say *tammānu* and *tammāni*.",
-        ar: "الجملة الاسمية لا تحتاج إلى فعل، كما في العربية. غير أن الخبر يتقدّم، ويليه ضمير مخفَّف يسمّى الضمير الرابط.\n\nتُقرأ الكلمتان كأنهما كلمة واحدة، وتسقط الهاء من لفظ ضميرَي الغائب والغائبة، فيُقال *tammānu* و*tammāni*.",
+        en: "Syriac needs no verb for “am”, “is” or “are”. For “I am there” it says “there I”, with a short pronoun that is called an enclitic because it leans on the word before it.\n\nRead the two as one word, without the *h*: *tammānu*, *tammāni*. After *ā*, “he is” gives *-aw* and “she is” gives *-āy*.",
+        ar: "الجملة الاسمية لا تحتاج إلى فعل، كما في العربية. غير أن الخبر يتقدّم، ويليه ضمير مخفَّف يسمّى الضمير الرابط.\n\nتُقرأ الكلمتان كأنهما كلمة واحدة، وتسقط الهاء من لفظ ضميرَي الغائب والغائبة، فيُقال *tammānu* و*tammāni*. وإذا انتهى الخبر بزقاف لُفظ آخره *-aw* مع الغائب و*-āy* مع الغائبة.",
       },
       table: buildParadigmTable(
         listEncliticRows(SINGULAR_PERSONS),
@@ -53,8 +53,8 @@ export const PRONOUN_CARDS: CardDefinition[] = [
     title: { en: "Enclitics in the plural", ar: "الضمير الرابط في الجمع" },
     build: () => ({
       body: {
-        en: prose`The enclitics for “we” and “you” have the same letters as the full pronouns. Those for “they” begin with alaph: ${getEnclitic("3mp")} for the masculine and ${getEnclitic("3fp")} for the feminine.`,
-        ar: prose`حروف الضمير الرابط للمتكلمين وللمخاطَبين هي حروف الضمير المنفصل نفسها. أما في الغيبة فتحل الألف محل الهاء: ${getEnclitic("3mp")} للمذكر، و${getEnclitic("3fp")} للمؤنث.`,
+        en: prose`The enclitics for “we” and “you” have the same letters as the full pronouns, but their first letter falls silent. Those for “they” begin with alaph: ${getEnclitic("3mp")} for the masculine and ${getEnclitic("3fp")} for the feminine.`,
+        ar: prose`حروف الضمير الرابط للمتكلمين وللمخاطَبين هي حروف الضمير المنفصل نفسها، غير أن أولها لا يُلفظ. أما في الغيبة فتحل الألف محل الهاء: ${getEnclitic("3mp")} للمذكر، و${getEnclitic("3fp")} للمؤنث.`,
       },
       table: buildParadigmTable(
         listEncliticRows(PLURAL_PERSONS),
@@ -69,7 +69,7 @@ export const PRONOUN_CARDS: CardDefinition[] = [
       const copula = getEnclitic("3ms");
       return {
         body: {
-          en: prose`An enclitic puts the weight on the word before it. To stress the subject, start with the full pronoun and put the enclitic right after it. That enclitic is often ${copula}, even when the subject is not “he”.`,
+          en: prose`An enclitic stresses the word before it. To stress the subject, start with the full pronoun and put the enclitic right after it. That enclitic is often ${copula}, even when the subject is not “he”.`,
           ar: prose`يُبرز الضمير الرابط الكلمة التي قبله. فإذا أردت توكيد المبتدأ فابدأ بالضمير المنفصل وأتبعه بالرابط. وكثيرًا ما يكون الرابط ${copula} ولو لم يكن المبتدأ غائبًا، كما تقول «أنتَ هو الملك».`,
         },
         table: {

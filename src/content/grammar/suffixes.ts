@@ -41,7 +41,7 @@ export const SUFFIX_CARDS: CardDefinition[] = [
     title: { en: "On a plural noun", ar: "مع جمع المذكر" },
     build: () => ({
       body: {
-        en: prose`A plural in *-ē*, such as ${getPlural("king")} “kings”, takes a second set of suffixes. Most begin with *-ay*.\n\nLearn two by heart. “His” is said *-aw*, with two silent letters after it, and “her” is *-ēh*.`,
+        en: prose`A plural in *-ē*, such as ${getPlural("king")} “kings”, takes a second set of suffixes. Most begin with *-ay*.\n\nLearn two by heart. “His” is pronounced *-aw*, with two silent letters after it, and “her” is *-ēh*.`,
         ar: prose`للجمع المنتهي بالرباص والألف، مثل ${getPlural("king")} «ملوك»، مجموعة ثانية من الضمائر يبدأ أكثرها بفتاح وياء *-ay*.\n\nاحفظ اثنين منها: ضمير الغائب يُلفظ *-aw* وبعده حرفان لا يُلفظان، وضمير الغائبة يُلفظ *-ēh*.`,
       },
       table: buildParadigmTable(listPossessiveRows("kings", SINGULAR_PERSONS)),
@@ -67,7 +67,7 @@ export const SUFFIX_CARDS: CardDefinition[] = [
     title: { en: "On a feminine noun", ar: "مع المفرد المؤنث" },
     build: () => ({
       body: {
-        en: prose`A feminine noun keeps its taw and takes the first set of suffixes.\n\nIn ${getNoun("queen")} “queen”, three consonants meet. So a helping *a* appears before the taw whenever the suffix does not begin with a vowel.`,
+        en: prose`A feminine noun keeps its taw and takes the same suffixes as a masculine singular.\n\nIn ${getNoun("queen")} “queen”, three consonants meet. So a helping *a* appears before the taw whenever the suffix does not begin with a vowel.`,
         ar: prose`يحتفظ الاسم المؤنث بتائه، وتتصل به ضمائر الاسم المفرد.\n\nوفي مثل ${getNoun("queen")} «ملكة» يُفتح ما قبل التاء إذا لم يبدأ الضمير بحركة، تخلّصًا من توالي السواكن.`,
       },
       table: buildParadigmTable(listPossessiveRows("queen", ALL_PERSONS)),
@@ -91,8 +91,8 @@ export const SUFFIX_CARDS: CardDefinition[] = [
       const myBrother = getNoun("brother", { suffix: "1cs" });
       return {
         body: {
-          en: prose`The nouns ${getNoun("father")} “father” and ${getNoun("brother")} “brother” add *u* before every suffix except “my”.\n\n“My father” lengthens its first vowel, but ${myBrother} “my brother” does not.`,
-          ar: prose`تُزاد واو في ${getNoun("father")} «أب» و${getNoun("brother")} «أخ» قبل كل ضمير إلا ياء المتكلم، كما في «أبوك» و«أخوك».\n\nومع ياء المتكلم يصير فتاح «أب» زقافًا، ويبقى الفتاح في ${myBrother} «أخي».`,
+          en: prose`The nouns ${getNoun("father")} “father” and ${getNoun("brother")} “brother” add *u* before every suffix except “my”.\n\nBefore “my”, their *a* becomes *ā* instead, as in ${myBrother} “my brother”.`,
+          ar: prose`تُزاد واو في ${getNoun("father")} «أب» و${getNoun("brother")} «أخ» قبل كل ضمير إلا ياء المتكلم، كما في «أبوك» و«أخوك».\n\nومع ياء المتكلم يصير الفتاح فيهما زقافًا، كما في ${myBrother} «أخي».`,
         },
         table: buildParadigmTable(listPossessiveRows("father", ALL_PERSONS)),
       };
@@ -102,11 +102,14 @@ export const SUFFIX_CARDS: CardDefinition[] = [
     id: "dil",
     title: { en: "Mine, yours, his", ar: "أداة الملكية" },
     build: () => {
-      const myOwnHouse = joinWords(getNoun("house"), getPossessiveWord("1cs"));
+      const myOwnHouse = joinWords(
+        getNoun("house", { suffix: "1cs" }),
+        getPossessiveWord("1cs")
+      );
       return {
         body: {
-          en: prose`The word ${getPossessiveWord()} “belonging to” takes the suffixes of a singular noun, and gives “mine”, “yours” and so on. After a noun it stresses the owner: ${myOwnHouse} “my own house”.`,
-          ar: prose`تتصل ضمائر الاسم المفرد بكلمة ${getPossessiveWord()} فتفيد معنى «خاصّتي» و«خاصّتك». وإذا جاءت بعد اسم أكّدت المالك: ${myOwnHouse} «بيتي أنا».`,
+          en: prose`The word ${getPossessiveWord()} “belonging to” takes the suffixes of a singular noun, and gives “mine”, “yours” and so on. After a noun with the same suffix, it stresses the owner: ${myOwnHouse} “my own house”.`,
+          ar: prose`تتصل ضمائر الاسم المفرد بكلمة ${getPossessiveWord()} فتفيد معنى «خاصّتي» و«خاصّتك». وإذا جاءت بعد اسم فيه الضمير نفسه أكّدت المالك: ${myOwnHouse} «بيتي أنا».`,
         },
         table: buildParadigmTable(listPossessiveWordRows(ALL_PERSONS)),
       };

@@ -40,8 +40,8 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "The five western vowels", ar: "الحركات الغربية الخمس" },
     build: () => ({
       body: {
-        en: "A vowel is a small sign on the consonant that it follows. The five western signs began as Greek letters. They may stand above or below the line; this course writes them above.\n\nWestern readers pronounce zqapha, *ā*, as *o*. In some words, rbasa stands for an older *ē* and ʿsasa for an older *o*, and the transliteration shows this.",
-        ar: "الحركة علامة صغيرة على الحرف تُلفظ بعده، كما في العربية. والحركات الغربية خمس أصلها حروف يونانية. تُكتب فوق الحرف أو تحته بلا فرق، ونحن نكتبها فوقه.\n\nيلفظ الغربيون الزقاف *ā* ضمةً مفخّمة *o*. وأصل الرباص في بعض الكلمات *ē*، وأصل العصاص في بعضها *o*، والنقل اللاتيني يبيّن ذلك.",
+        en: "A vowel is written as a small sign on a consonant, and is pronounced after it. The five western signs began as Greek letters. They may stand above or below the line; this course writes them above.\n\nWestern readers pronounce zqapha, *ā*, as *o*. In some words, rbasa or hbasa stands for an older *ē*, and ʿsasa for an older *o*. The transliteration shows the older vowel.",
+        ar: "الحركة علامة صغيرة على الحرف تُلفظ بعده، كما في العربية. والحركات الغربية خمس أصلها حروف يونانية. تُكتب فوق الحرف أو تحته بلا فرق، ونحن نكتبها فوقه.\n\nيلفظ الغربيون الزقاف *ā* ضمةً مفخّمة *o*. وأصل الرباص أو الحباص في بعض الكلمات *ē*، وأصل العصاص في بعضها *o*، والنقل اللاتيني يبيّن ذلك.",
       },
       table: createVowelTable(WESTERN_VOWELS),
     }),
@@ -51,8 +51,8 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "Letters that spell vowels", ar: "حروف المد" },
     build: () => ({
       body: {
-        en: "Three consonants also help to spell vowels, and then add no sound of their own. Yudh follows *i*, waw follows *u*, and alaph follows a final *ā* or *ē*.\n\nMost books leave the vowel signs out, but these letters stay.",
-        ar: "ثلاثة حروف تأتي للمد فلا يكون لها لفظ مستقل: «يوذ» بعد الحباص، و«واو» بعد العصاص، و«أولف» بعد الزقاف أو الرباص في آخر الكلمة.\n\nتبقى هذه الحروف حين تُحذف الحركات، كما هي الحال في أكثر الكتب.",
+        en: "Three consonants also help to spell vowels, and then add no sound of their own. Yudh follows *i* or *ē*, waw follows *u* or *o*, and alaph follows *ā* or *ē*, mostly at the end of a word.\n\nMost books leave the vowel signs out, but these letters stay.",
+        ar: "ثلاثة حروف تأتي للمد فلا يكون لها لفظ مستقل: «يوذ» بعد الحباص أو الرباص، و«واو» بعد العصاص، و«أولف» وأكثر ما يأتي في آخر الكلمة بعد الزقاف أو الرباص.\n\nتبقى هذه الحروف حين تُحذف الحركات، كما هي الحال في أكثر الكتب.",
       },
       table: {
         headings: EXAMPLE_HEADINGS,
@@ -85,8 +85,8 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "The eastern vowels", ar: "الحركات الشرقية" },
     build: () => ({
       body: {
-        en: "The eastern tradition writes vowels with dots, and you will meet them in dictionaries. It has seven, because it tells *ē* from *e* and *o* from *u*.\n\nThe dot for *i* goes under the yudh. On waw, a dot above is *o* and a dot below is *u*.",
-        ar: "يكتب الشرقيون الحركات نقاطًا، وستصادفها في المعاجم. وهي عندهم سبع، لأنهم يميّزون *ē* من *e* ويميّزون *o* من *u*.\n\nتوضع نقطة *i* تحت «يوذ». والنقطة فوق «واو» تُقرأ *o*، وتحته تُقرأ *u*.",
+        en: "The eastern tradition writes vowels with dots, and you will meet them in dictionaries. It has seven, because it tells *ē* from *e* and *o* from *u*.\n\nThe dot for *i* goes under the yudh. On waw, a dot above is *o* and a dot below is *u*. Note that rbasa names *u* here, but *e* in the west.",
+        ar: "يكتب الشرقيون الحركات نقاطًا، وستصادفها في المعاجم. وهي عندهم سبع، لأنهم يميّزون *ē* من *e* ويميّزون *o* من *u*.\n\nتوضع نقطة *i* تحت «يوذ». والنقطة فوق «واو» تُقرأ *o*، وتحته تُقرأ *u*. ولاحظ أن الرباص عندهم *u*، وعند الغربيين *e*.",
       },
       table: createVowelTable(EASTERN_VOWELS),
     }),
@@ -132,8 +132,8 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "When a letter is soft", ar: "متى يُركَّخ الحرف" },
     build: () => ({
       body: {
-        en: "The six letters are soft after a vowel, unless they are doubled. They are usually hard at the start of a word, and after a syllable that ends in a consonant.\n\nMost books leave these dots out, and so does the rest of this course. The transliteration does not show the difference.",
-        ar: "تُركَّخ الحروف الستة بعد الحركة ما لم تكن مشدّدة في الأصل. وتُقشّى عادةً في أول الكلمة، وبعد مقطع ينتهي بساكن.\n\nتُغفل أكثر الكتب هاتين النقطتين، وكذلك نفعل في بقية الدروس. ولا يُظهر النقل اللاتيني هذا الفرق.",
+        en: "The six letters are soft after a vowel, unless they are doubled, and after a first letter with no vowel, like the taw of *ktābā*. They are usually hard at the start of a word, and after a syllable that ends in a consonant.\n\nMost books leave these dots out, and so does the rest of this course. The transliteration does not show the difference.",
+        ar: "تُركَّخ الحروف الستة بعد الحركة ما لم تكن مشدّدة في الأصل، وبعد ساكن تبدأ به الكلمة، كالتاء في *ktābā*. وتُقشّى عادةً في أول الكلمة، وبعد مقطع ينتهي بساكن.\n\nتُغفل أكثر الكتب هاتين النقطتين، وكذلك نفعل في بقية الدروس. ولا يُظهر النقل اللاتيني هذا الفرق.",
       },
       table: {
         headings: [HEADINGS.sound, HEADINGS.example],
@@ -166,7 +166,7 @@ export const VOWEL_CARDS: CardDefinition[] = [
     title: { en: "Silent letters", ar: "حروف تُكتب ولا تُلفظ" },
     build: () => ({
       body: {
-        en: "Spelling keeps some letters that speech has lost. A short line, the linea occultans or “hiding line”, marks such a letter.\n\nA final yudh or waw after a consonant is also silent, and needs no line.",
+        en: "Spelling keeps some letters that speech has lost. A short line, the linea occultans or “hiding line”, marks such a letter.\n\nA final yudh or waw is also silent when the letter before it has no vowel. It needs no line.",
         ar: "يحتفظ الإملاء بحروف سقطت من اللفظ، ويدل عليها خط قصير يسمّى المبطِّل.\n\nوكذلك لا يُلفظ «يوذ» ولا «واو» في آخر الكلمة بعد حرف ساكن، ولا يحتاجان إلى الخط.",
       },
       table: {

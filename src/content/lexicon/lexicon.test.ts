@@ -1,9 +1,12 @@
 import { listEntryForms } from "../../../test/entry-forms";
 import { getEntry, getLexicon } from "./lexicon";
 
-/** Each letter has at most seyame or the feminine dot, then one vowel or the linea occultans. */
+/**
+ * Each letter has at most seyame or the feminine dot, then one vowel or the
+ * linea occultans. Only the silent he of an enclitic has both.
+ */
 const ORTHOGRAPHY_PATTERN =
-  /^(?:[ܐܒܓܕܗܘܙܚܛܝܟܠܡܢܣܥܦܨܩܪܫܬ][\u0307\u0308]?(?:[\u0730\u0733\u0736\u073A\u073D]|\u0331)?)+$/;
+  /^(?:ܗ\u0331[\u073A\u073D])?(?:[ܐܒܓܕܗܘܙܚܛܝܟܠܡܢܣܥܦܨܩܪܫܬ][\u0307\u0308]?(?:[\u0730\u0733\u0736\u073A\u073D]|\u0331)?)+$/;
 
 let generatedTexts: string[];
 

@@ -14,14 +14,14 @@ import {
   MASCULINE_SINGULAR,
 } from "./agreement";
 import { PERSON_WORDS, THIRD_PERSONS } from "./persons";
-import { getEnclitic } from "./pronouns";
+import { getEncliticAfter } from "./pronouns";
 import { getSuffixEnding } from "./suffixes";
 import { getNoun, getPlural, getWord, type NounKey } from "./words";
 
 export const ADJECTIVES = {
   good: { lemma: "ܛܳܒܳܐ", en: "good", ar: "صالح" },
   great: { lemma: "ܪܰܒܳܐ", en: "great", ar: "عظيم" },
-  holy: { lemma: "ܩܰܕܺܝܫܳܐ", en: "holy", ar: "قدّيس" },
+  holy: { lemma: "ܩܰܕܺܝܫܳܐ", en: "holy", ar: "مقدّس" },
   wise: { lemma: "ܚܰܟܺܝܡܳܐ", en: "wise", ar: "حكيم" },
 };
 
@@ -169,7 +169,11 @@ function buildPredicateRow(noun: DescribedNoun): ParadigmRow {
   const features = describeFeatures(noun);
   return {
     cardId: "predicate",
-    form: joinWords(adjective, getEnclitic(person), getAgreementForm(noun)),
+    form: joinWords(
+      adjective,
+      getEncliticAfter(adjective, person),
+      getAgreementForm(noun)
+    ),
     meaning: {
       en: `the ${noun.meaning.en} ${PERSON_WORDS[person].copula} good`,
       ar: `${noun.meaning.ar} ${noun.arabicAdjective}`,

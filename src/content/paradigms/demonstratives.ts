@@ -332,29 +332,30 @@ function buildRelativeRow(
   };
 }
 
+/** The nouns are not "man" and "woman", which would overlap with "he who" and "she who". */
 export const RELATIVE_ROWS: RowDefinition[] = [
   {
-    key: "man-house",
+    key: "servant-house",
     build: () =>
-      buildRelativeRow(getNoun("man"), {
-        en: "the man who is in the house",
-        ar: "الرجل الذي في البيت",
+      buildRelativeRow(getNoun("servant"), {
+        en: "the servant who is in the house",
+        ar: "العبد الذي في البيت",
       }),
   },
   {
-    key: "men-house",
+    key: "servants-house",
     build: () =>
-      buildRelativeRow(getPlural("man"), {
-        en: "the men who are in the house",
-        ar: "الرجال الذين في البيت",
+      buildRelativeRow(getPlural("servant"), {
+        en: "the servants who are in the house",
+        ar: "العبيد الذين في البيت",
       }),
   },
   {
-    key: "woman-house",
+    key: "mother-house",
     build: () =>
-      buildRelativeRow(getNoun("woman"), {
-        en: "the woman who is in the house",
-        ar: "المرأة التي في البيت",
+      buildRelativeRow(getNoun("mother"), {
+        en: "the mother who is in the house",
+        ar: "الأم التي في البيت",
       }),
   },
   {

@@ -81,7 +81,7 @@ function buildPossessionRow(
         ? { en: `${owner.en} bread`, ar: `${owner.ar} خبز` }
         : { en: `${owner.en} no bread`, ar: `ليس ${owner.ar} خبز` },
     rule: {
-      en: `Word for word, this is “${meaning.en} bread to ${object}”.`,
+      en: `Literally, this is “${meaning.en} bread to ${object}”.`,
       ar: prose`المعنى الحرفي لعبارة ${phrase} هو «${meaning} ${addArabicSuffix({ stem: "ل" }, person)}».`,
     },
   };

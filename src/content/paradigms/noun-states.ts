@@ -36,7 +36,7 @@ const DECLENSIONS = {
     plural: { emphatic: "ātā", absolute: "ān", construct: "āt" },
   },
   abstract: {
-    name: { en: "a noun in *-utā*", ar: "اسم المعنى" },
+    name: { en: "an abstract noun", ar: "اسم المعنى" },
     singular: { emphatic: "utā", absolute: "u", construct: "ut" },
     plural: { emphatic: "wātā", absolute: "wān", construct: "wāt" },
   },

@@ -1,5 +1,5 @@
 import { getEntry } from "@/content/lexicon/lexicon";
-import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
+import { joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import { getForm, inflectCell } from "@/lib/course/word-forms";
 import type { LocalizedText } from "@/lib/locale";
@@ -7,6 +7,8 @@ import type { LexiconEntry, WordForm } from "@/lib/morphology/entry";
 import type { PersonKey } from "@/lib/morphology/parse";
 import { PERSON_WORDS, SINGULAR_PERSONS } from "./persons";
 import { getWord } from "./words";
+
+const VOWELLESS_ENCLITICS = ["ܗ̱ܘ", "ܗ̱ܝ"];
 
 const EITHER_GENDER = {
   en: "It serves for both genders.",
@@ -64,6 +66,17 @@ export function getEnclitic(person: PersonKey): WordForm {
   return getForm(getPronounEntry(person), { enclitic: person });
 }
 
+/** The third-person singular enclitics lose their vowel after a `host` that ends in a vowel. */
+export function getEncliticAfter(host: WordForm, person: PersonKey): WordForm {
+  const { form, variants } = inflectCell(getPronounEntry(person), {
+    enclitic: person,
+  });
+  const vowellessForm = variants.find(({ text }) =>
+    VOWELLESS_ENCLITICS.includes(text)
+  );
+  return vowellessForm && host.text.endsWith("ܐ") ? vowellessForm : form;
+}
+
 function buildPronounRow(person: PersonKey): ParadigmRow {
   const cell = inflectCell(getPronounEntry(person), { person });
   const meaning = PERSON_WORDS[person].subject;
@@ -89,11 +102,11 @@ export function listPronounRows(persons: PersonKey[]): RowDefinition[] {
 /** The sentence "<person> is <predicate>". */
 export function buildSentenceRow(
   person: PersonKey,
-  predicate: CourseText,
+  predicate: WordForm,
   predicateMeaning: LocalizedText
 ): ParadigmRow {
   const { subject, copula } = PERSON_WORDS[person];
-  const enclitic = getEnclitic(person);
+  const enclitic = getEncliticAfter(predicate, person);
   return {
     form: joinWords(predicate, enclitic),
     meaning: {

@@ -16,7 +16,7 @@ import type {
   QuestionContent,
   QuestionDefinition,
 } from "@/lib/course/definitions";
-import { buildOptions } from "@/lib/course/paradigm";
+import { buildOptions, type RowDefinition } from "@/lib/course/paradigm";
 import { listPhraseQuestions, listWordQuestions } from "./translations";
 
 function buildAgreementQuestion(noun: AgreementNoun): QuestionContent {
@@ -63,6 +63,10 @@ function buildRelativeQuestion(): QuestionContent {
   };
 }
 
+function selectAdverbRows(keys: string[]): RowDefinition[] {
+  return listQuestionAdverbRows().filter(({ key }) => keys.includes(key));
+}
+
 export function listDemonstrativeQuestions(): QuestionDefinition[] {
   return [
     ...listWordQuestions(
@@ -84,8 +88,13 @@ export function listDemonstrativeQuestions(): QuestionDefinition[] {
     })),
     // "Which" can also mean "who" or "what", so it is not their distractor.
     ...listWordQuestions("who-what", listWhoAndWhatRows()),
+    // "How many" can also mean "how", so the two are in separate sets.
+    ...listWordQuestions(
+      "question-words",
+      selectAdverbRows(["from-where", "when", "why", "how-many"])
+    ),
     ...listWordQuestions("question-words", [
-      ...listQuestionAdverbRows(),
+      ...selectAdverbRows(["where", "how"]),
       ...listDeterminerRows(["which"]),
     ]),
     ...listPhraseQuestions("relative", RELATIVE_ROWS),

@@ -34,7 +34,7 @@ const CONTRAST_PERSONS: PersonKey[] = ["1cs", "3ms", "2mp"];
 
 const VOWELLESS_LETTER: OptionContent = {
   text: {
-    en: "The noun’s first letter never has one",
+    en: "The noun’s first letter never has a vowel",
     ar: "لأن أول الاسم ساكن في الأصل",
   },
   note: {

@@ -162,7 +162,7 @@ const RULE_QUESTIONS: QuestionDefinition[] = [
     build: () => ({
       cardId: "softening",
       instruction: {
-        en: "Where is a single beth normally soft?",
+        en: "Where is beth normally soft, unless it is doubled?",
         ar: "أين يُركَّخ «بيث» غير المشدّد عادةً؟",
       },
       answer: { text: { en: "right after a vowel", ar: "بعد حركة مباشرةً" } },
@@ -175,7 +175,10 @@ const RULE_QUESTIONS: QuestionDefinition[] = [
           },
         },
         {
-          text: { en: "after a closed syllable", ar: "بعد مقطع ينتهي بساكن" },
+          text: {
+            en: "after a syllable’s last consonant",
+            ar: "بعد مقطع ينتهي بساكن",
+          },
           note: {
             en: "After a syllable that ends in a consonant it is usually hard.",
             ar: "بعد مقطع ينتهي بساكن يُقشّى عادةً.",

@@ -42,6 +42,8 @@ describe("transliterateForm", () => {
     ["ṣlotā", "ܨܠܽܘܬܳܐ", EMPHATIC],
     ["kēpā", "ܟܺܐܦܳܐ", EMPHATIC],
     ["ḥubbā", "ܚܽܘܒܳܐ", EMPHATIC],
+    ["šabbtā", "ܫܰܒܬܳܐ", EMPHATIC],
+    ["mallpānā", "ܡܰܠܦܳܢܳܐ", EMPHATIC],
   ])("writes the noun %s", (expected, lemma, parse) => {
     expect(transliterateCell(lemma, "noun", parse)).toBe(expected);
   });
@@ -65,6 +67,9 @@ describe("transliterateForm", () => {
     ["nettel", "ܝܰܗ̱ܒ", "peal", "imperfect", "3ms"],
     ["netiheb", "ܝܰܗ̱ܒ", "ethpeel", "imperfect", "3ms"],
     ["ḥzēt", "ܚܙܳܐ", "peal", "perfect", "1cs"],
+    ["neḥzon", "ܚܙܳܐ", "peal", "imperfect", "3mp"],
+    ["tṣallon", "ܨܠܳܐ", "pael", "imperfect", "2mp"],
+    ["š(ʾ)el", "ܫܐܶܠ", "peal", "perfect", "3ms"],
     ["ʾetḥziw", "ܚܙܳܐ", "ethpeel", "perfect", "3mp"],
   ])("writes the verb %s", (expected, lemma, stem, tense, person) => {
     expect(transliterateCell(lemma, "verb", { stem, tense, person })).toBe(
@@ -72,10 +77,25 @@ describe("transliterateForm", () => {
     );
   });
 
+  it.each<[string, Parse["gender"]]>([
+    ["ʿāʾel", "masculine"],
+    ["ʿāllā", "feminine"],
+  ])("writes the geminate participle %s", (expected, gender) => {
+    const parse: Parse = {
+      stem: "peal",
+      tense: "activeParticiple",
+      gender,
+      number: "singular",
+      state: "absolute",
+    };
+
+    expect(transliterateCell("ܥܰܠ", "verb", parse)).toBe(expected);
+  });
+
   it.each<[string, string, PartOfSpeech, Parse]>([
     ["ʾa(n)tton", "ܐܰܢ̱ܬ", "pronoun", { person: "2mp" }],
     ["hennon", "ܗܽܘ", "pronoun", { person: "3mp" }],
-    ["(h)w", "ܗܽܘ", "pronoun", { enclitic: "3ms" }],
+    ["(h)u", "ܗܽܘ", "pronoun", { enclitic: "3ms" }],
     ["ḥdaʿesrē", "ܚܕܰܥܣܰܪ", "numeral", { gender: "feminine" }],
     ["w-a(y)k", "ܐܰܝܟ", "preposition", { proclitics: ["waw"] }],
     ["kol", "ܟܽܠ", "particle", {}],
