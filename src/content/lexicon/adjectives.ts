@@ -101,7 +101,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
   },
   {
     lemma: "ܫܰܪܺܝܪܳܐ",
-    gloss: { en: "true", ar: "حقيقيّ، صادق" },
+    gloss: { en: "true, firm", ar: "حقيقيّ، ثابت" },
     partOfSpeech: "adjective",
     frequency: 2,
   },
@@ -137,7 +137,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
     femininePlurals: ["ܙܥܽܘܪ̈ܝܳܬܳܐ"],
   },
   {
-    lemma: "ܚܰܕܬܳܐ",
+    lemma: "ܚܰܕ̱ܬܳܐ",
     gloss: { en: "new", ar: "جديد" },
     partOfSpeech: "adjective",
     frequency: 2,
@@ -493,7 +493,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
   },
   {
     lemma: "ܪܰܫܺܝܥܳܐ",
-    gloss: { en: "wicked", ar: "منافق، شرّير" },
+    gloss: { en: "wicked", ar: "فاجر، أثيم" },
     partOfSpeech: "adjective",
     frequency: 1,
   },
@@ -956,7 +956,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
   },
   {
     lemma: "ܥܰܙܺܝܙܳܐ",
-    gloss: { en: "vehement", ar: "عزيز، عنيف" },
+    gloss: { en: "vehement", ar: "شديد، عنيف" },
     partOfSpeech: "adjective",
   },
   {
@@ -1036,7 +1036,7 @@ export const ADJECTIVES: AdjectiveEntry[] = [
   },
   {
     lemma: "ܥܬܺܝܕܳܐ",
-    gloss: { en: "ready, future", ar: "عتيد، مزمع" },
+    gloss: { en: "ready, future", ar: "مستعدّ، آتٍ" },
     partOfSpeech: "adjective",
   },
   {

@@ -466,7 +466,7 @@ export const ADVERBS: ParticleEntry[] = [
     partOfSpeech: "adverb",
   },
   {
-    lemma: "ܚܰܕܬܳܐܺܝܬ",
+    lemma: "ܚܰܕ̱ܬܳܐܺܝܬ",
     gloss: { en: "newly", ar: "حديثًا" },
     partOfSpeech: "adverb",
   },

@@ -31,13 +31,13 @@ export const PARTICLES: ParticleEntry[] = [
   },
   {
     lemma: "ܓܶܝܪ",
-    gloss: { en: "for", ar: "لأنّ، فإنّ" },
+    gloss: { en: "for, indeed", ar: "لأنّ، فإنّ" },
     partOfSpeech: "conjunction",
     frequency: 5,
   },
   {
     lemma: "ܟܰܕ",
-    gloss: { en: "when, while", ar: "لمّا، إذ" },
+    gloss: { en: "when, while", ar: "لمّا، بينما" },
     partOfSpeech: "conjunction",
     frequency: 5,
   },

@@ -37,8 +37,8 @@ export const VOCABULARY_THEMES: VocabularyTheme[] = [
     partOfSpeech: "noun",
     title: { en: "The body", ar: "الجسد" },
     body: {
-      en: "Parts of the body that come in pairs are feminine, though they have no feminine ending: eye, ear, hand and foot. “Face” is always plural.",
-      ar: "الأعضاء المزدوجة مؤنثة بلا علامة كما في العربية: العين والأذن واليد والرجل. أما «الوجه» فلا يأتي إلا بصيغة الجمع.",
+      en: "Most parts of the body that come in pairs are feminine, though they have no feminine ending: eye, ear, hand and foot. “Face” is always plural.",
+      ar: "أكثر الأعضاء المزدوجة مؤنث بلا علامة كما في العربية: العين والأذن واليد والرجل. أما «الوجه» فلا يأتي إلا بصيغة الجمع.",
     },
     lemmas: [
       "ܦܰܓܪܳܐ",
@@ -239,7 +239,7 @@ export const VOCABULARY_THEMES: VocabularyTheme[] = [
       "ܥܰܬܺܝܪܳܐ",
       "ܡܶܣܟܺܢܳܐ",
       "ܩܰܪܺܝܒܳܐ",
-      "ܚܰܕܬܳܐ",
+      "ܚܰܕ̱ܬܳܐ",
     ],
   },
   {

@@ -166,7 +166,7 @@ export const PLACES_NAMES: NameEntry[] = [
   },
   {
     lemma: "ܠܰܕܺܝܩܺܝܰܐ",
-    gloss: { en: "Laodicea", ar: "اللاذقيّة" },
+    gloss: { en: "Laodicea", ar: "لاودكية، اللاذقيّة" },
     partOfSpeech: "name",
   },
   { lemma: "ܨܶܗܝܽܘܢ", gloss: { en: "Zion", ar: "صهيون" }, partOfSpeech: "name" },

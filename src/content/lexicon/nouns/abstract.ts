@@ -189,7 +189,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܩܽܘܫܬܳܐ",
-    gloss: { en: "truth", ar: "حقّ، قسط" },
+    gloss: { en: "truth", ar: "حقّ، صدق" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 2,
@@ -637,7 +637,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܓܰܒܪܽܘܬܳܐ",
-    gloss: { en: "mighty deed", ar: "جبروت، معجزة" },
+    gloss: { en: "mighty deed", ar: "عمل عظيم، معجزة" },
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܓܒܰܪ̈ܘܳܬܳܐ", "ܓܰܒܪ̈ܘܳܬܳܐ"],
@@ -883,7 +883,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܪܽܘܫܥܳܐ",
-    gloss: { en: "impiety", ar: "كفر، نفاق" },
+    gloss: { en: "impiety", ar: "كفر، فجور" },
     partOfSpeech: "noun",
     gender: "masculine",
   },
@@ -1059,7 +1059,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܬܽܘܩܳܢܳܐ",
-    gloss: { en: "making, work", ar: "صنع، إتقان" },
+    gloss: { en: "making, work", ar: "صنع، تكوين" },
     partOfSpeech: "noun",
     gender: "masculine",
   },
@@ -1212,7 +1212,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܝܰܨܪܳܐ",
-    gloss: { en: "inclination", ar: "ميل" },
+    gloss: { en: "inclination", ar: "مَيْل، نزعة" },
     partOfSpeech: "noun",
     gender: "masculine",
   },
@@ -1284,7 +1284,7 @@ export const ABSTRACT_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܦܳܪܽܘܫܽܘܬܳܐ",
-    gloss: { en: "discretion", ar: "إفراز، تمييز" },
+    gloss: { en: "discretion", ar: "حسن التمييز" },
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: [],

@@ -41,7 +41,7 @@ export const BODY_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܥܰܝܢܳܐ",
-    gloss: { en: "eye, spring", ar: "عين" },
+    gloss: { en: "eye, fountain", ar: "عين" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 3,

@@ -143,14 +143,14 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܡܢܳܪܬܳܐ",
-    gloss: { en: "lampstand", ar: "منارة" },
+    gloss: { en: "lampstand", ar: "شمعدان، منارة" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
   },
   {
     lemma: "ܕܳܪܬܳܐ",
-    gloss: { en: "courtyard", ar: "دار، فناء" },
+    gloss: { en: "courtyard", ar: "فِناء الدار" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
@@ -166,7 +166,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܙܳܒܽܘܪܳܐ",
-    gloss: { en: "bowl", ar: "جام" },
+    gloss: { en: "bowl", ar: "طاس، جام" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -317,7 +317,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܒܽܘܨܳܐ",
-    gloss: { en: "fine linen", ar: "بزّ" },
+    gloss: { en: "fine linen", ar: "كتّان ناعم" },
     partOfSpeech: "noun",
     gender: "masculine",
   },
@@ -654,7 +654,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܥܳܓܰܠܬܳܐ",
-    gloss: { en: "cart", ar: "عجلة، عربة" },
+    gloss: { en: "cart", ar: "عربة" },
     partOfSpeech: "noun",
     gender: "feminine",
   },
@@ -693,7 +693,7 @@ export const HOUSEHOLD_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܦܰܕܳܢܳܐ",
-    gloss: { en: "plow", ar: "فدّان، محراث" },
+    gloss: { en: "plow", ar: "محراث" },
     partOfSpeech: "noun",
     gender: "feminine",
   },

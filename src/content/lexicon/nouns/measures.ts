@@ -190,13 +190,13 @@ export const MEASURES_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܡܺܝܠܳܐ",
-    gloss: { en: "mile", ar: "ميل" },
+    gloss: { en: "mile", ar: "مِيل" },
     partOfSpeech: "noun",
     gender: "masculine",
   },
   {
     lemma: "ܣܶܛܪܳܐ",
-    gloss: { en: "flank", ar: "جنب" },
+    gloss: { en: "side, flank", ar: "جنب" },
     partOfSpeech: "noun",
     gender: "masculine",
     absolute: "ܣܛܰܪ",

@@ -15,7 +15,7 @@ export const NATURE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܥܳܠܡܳܐ",
-    gloss: { en: "world, age", ar: "عالم، دهر" },
+    gloss: { en: "world, age", ar: "عالَم، دهر" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 4,
@@ -138,7 +138,7 @@ export const NATURE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܟܰܘܟܒܳܐ",
-    gloss: { en: "star", ar: "كوكب، نجم" },
+    gloss: { en: "star", ar: "نجم، كوكب" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -628,7 +628,7 @@ export const NATURE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܓܰܢܬܳܐ",
-    gloss: { en: "garden", ar: "جنّة، بستان" },
+    gloss: { en: "garden", ar: "بستان، جنّة" },
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܓܰܢ̈ܶܐ"],
@@ -641,7 +641,7 @@ export const NATURE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܐܰܪܙܳܐ",
-    gloss: { en: "cedar", ar: "أرز" },
+    gloss: { en: "cedar", ar: "شجرة الأَرْز" },
     partOfSpeech: "noun",
     gender: "masculine",
   },

@@ -419,7 +419,7 @@ export const PEOPLE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܦܳܥܠܳܐ",
-    gloss: { en: "laborer", ar: "فاعل، أجير" },
+    gloss: { en: "laborer", ar: "عامل، أجير" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -513,7 +513,7 @@ export const PEOPLE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܓܰܝܳܪܳܐ",
-    gloss: { en: "adulterer", ar: "فاسق، زانٍ" },
+    gloss: { en: "adulterer", ar: "زانٍ" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -891,7 +891,7 @@ export const PEOPLE_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܩܰܫܺܝܫܬܳܐ",
-    gloss: { en: "elder woman or daughter", ar: "الكبرى، المسنّة" },
+    gloss: { en: "old woman, elder daughter", ar: "مسنّة، البنت الكبرى" },
     partOfSpeech: "noun",
     gender: "feminine",
   },

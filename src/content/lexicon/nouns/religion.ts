@@ -648,7 +648,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܥܠܳܬܳܐ",
-    gloss: { en: "high place, burnt offering", ar: "مرتفعة، صعيدة" },
+    gloss: { en: "altar, burnt offering", ar: "مذبح، محرقة" },
     partOfSpeech: "noun",
     gender: "feminine",
     plurals: ["ܥܠܰܘ̈ܳܬܳܐ"],
@@ -862,7 +862,7 @@ export const RELIGION_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܢܙܺܝܪܳܐ",
-    gloss: { en: "Nazirite, ascetic", ar: "نذير" },
+    gloss: { en: "Nazirite, ascetic", ar: "منذور، ناسك" },
     partOfSpeech: "noun",
     gender: "masculine",
   },

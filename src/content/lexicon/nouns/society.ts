@@ -110,7 +110,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܡܰܘܗܰܒܬܳܐ",
-    gloss: { en: "gift", ar: "موهبة، عطيّة" },
+    gloss: { en: "gift", ar: "عطيّة، هبة" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 2,
@@ -203,7 +203,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܫܰܒܛܳܐ",
-    gloss: { en: "tribe, rod", ar: "سبط، قضيب" },
+    gloss: { en: "tribe, rod", ar: "سبط، عصا" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -262,7 +262,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܣܰܦܣܺܪܳܐ",
-    gloss: { en: "blade", ar: "نصل، سيف" },
+    gloss: { en: "sword, blade", ar: "سيف، نصل" },
     partOfSpeech: "noun",
     gender: "feminine",
     frequency: 1,
@@ -539,7 +539,7 @@ export const SOCIETY_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܚܰܘܒܳܐ",
-    gloss: { en: "guilt, trespass", ar: "ذنب" },
+    gloss: { en: "debt, trespass", ar: "دَين، ذنب" },
     partOfSpeech: "noun",
     gender: "masculine",
   },

@@ -55,7 +55,7 @@ export const SPEECH_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܡܽܘܠܟܳܢܳܐ",
-    gloss: { en: "promise", ar: "موعد" },
+    gloss: { en: "promise", ar: "وعد" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 2,
@@ -76,7 +76,7 @@ export const SPEECH_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܫܽܘܘܕܳܝܳܐ",
-    gloss: { en: "promise, pledge", ar: "وعد" },
+    gloss: { en: "promise, pledge", ar: "وعد، تعهّد" },
     partOfSpeech: "noun",
     gender: "masculine",
     frequency: 1,
@@ -279,7 +279,7 @@ export const SPEECH_NOUNS: NounEntry[] = [
   },
   {
     lemma: "ܕܝܽܘܬܳܐ",
-    gloss: { en: "ink", ar: "حبر" },
+    gloss: { en: "ink", ar: "حِبر" },
     partOfSpeech: "noun",
     gender: "feminine",
     absolute: null,

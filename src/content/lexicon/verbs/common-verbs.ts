@@ -30,7 +30,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܚܘܝ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "show", ar: "أرى، أظهر" },
-    stemGlosses: { ethpaal: { en: "be shown", ar: "أُظهر" } },
+    stemGlosses: { ethpaal: { en: "be shown", ar: "أُظهِر" } },
     frequency: 2,
   },
   {
@@ -141,7 +141,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "buy", ar: "اشترى" },
     stemGlosses: {
       pael: { en: "sell", ar: "باع" },
-      ethpaal: { en: "be sold", ar: "بيع" },
+      ethpaal: { en: "be sold", ar: "بِيعَ" },
       ethpeel: { en: "be bought", ar: "اشتُري" },
     },
     frequency: 2,
@@ -248,7 +248,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "bind", ar: "ربط" },
-    stemGlosses: { ethpeel: { en: "be bound", ar: "رُبط" } },
+    stemGlosses: { ethpeel: { en: "be bound", ar: "رُبِط" } },
     frequency: 2,
   },
   {
@@ -260,7 +260,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "work, serve", ar: "عمل، خدم" },
     stemGlosses: {
       aphel: { en: "put to work", ar: "استخدم" },
-      ethpeel: { en: "be tilled", ar: "فُلح" },
+      ethpeel: { en: "be tilled", ar: "فُلِح" },
     },
     frequency: 2,
   },
@@ -290,7 +290,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "reckon, think", ar: "حسب" },
     stemGlosses: {
       ethpaal: { en: "consider, plan", ar: "فكّر" },
-      ethpeel: { en: "be reckoned", ar: "حُسب" },
+      ethpeel: { en: "be reckoned", ar: "حُسِب" },
     },
     frequency: 2,
   },
@@ -360,7 +360,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܫܡܫ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "serve", ar: "خدم" },
-    stemGlosses: { ethpaal: { en: "be served", ar: "خُدم" } },
+    stemGlosses: { ethpaal: { en: "be served", ar: "خُدِم" } },
     frequency: 2,
   },
   {
@@ -465,7 +465,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "cease, be of concern", ar: "بطَل، أهمّ" },
     stemGlosses: {
       pael: { en: "abolish", ar: "أبطل" },
-      ethpaal: { en: "be abolished", ar: "أُبطل" },
+      ethpaal: { en: "be abolished", ar: "أُبطِل" },
       ethpeel: { en: "take care", ar: "اعتنى" },
     },
     frequency: 2,
@@ -476,7 +476,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܣܥܪ",
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
-    gloss: { en: "do, visit", ar: "فعل، افتقد" },
+    gloss: { en: "do, visit", ar: "فعل، زار" },
     stemGlosses: { ethpeel: { en: "be done", ar: "جرى" } },
     frequency: 2,
   },
@@ -512,7 +512,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "do beforehand, rise early", ar: "سبق، بكّر" },
     stemGlosses: {
       peal: { en: "go before", ar: "تقدّم" },
-      ethpaal: { en: "be overtaken", ar: "سُبق" },
+      ethpaal: { en: "be overtaken", ar: "سُبِق" },
     },
     frequency: 2,
   },
@@ -522,7 +522,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܙܩܦ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "crucify, erect", ar: "صلب، نصب" },
-    stemGlosses: { ethpeel: { en: "be crucified", ar: "صُلب" } },
+    stemGlosses: { ethpeel: { en: "be crucified", ar: "صُلِب" } },
     frequency: 2,
   },
   {
@@ -541,7 +541,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "sow", ar: "زرع" },
-    stemGlosses: { ethpeel: { en: "be sown", ar: "زُرع" } },
+    stemGlosses: { ethpeel: { en: "be sown", ar: "زُرِع" } },
     frequency: 2,
   },
   {
@@ -565,7 +565,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stemGlosses: {
       ethpaal: { en: "be condemned", ar: "أُدين" },
       ethpeel: { en: "be condemned", ar: "أُدين" },
-      peal: { en: "owe, be defeated", ar: "كان مدينًا، غُلب" },
+      peal: { en: "owe, be defeated", ar: "كان مدينًا، غُلِب" },
     },
     frequency: 2,
   },
@@ -635,7 +635,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "strike", ar: "ضرب" },
     stemGlosses: {
       pael: { en: "wound", ar: "جرّح" },
-      ethpeel: { en: "be struck", ar: "ضُرب" },
+      ethpeel: { en: "be struck", ar: "ضُرِب" },
     },
     frequency: 2,
   },
@@ -647,7 +647,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "pael"],
     gloss: { en: "deny", ar: "أنكر" },
     stemGlosses: {
-      ethpeel: { en: "be denied", ar: "أُنكر" },
+      ethpeel: { en: "be denied", ar: "أُنكِر" },
       pael: { en: "wipe clean", ar: "مسح" },
     },
     frequency: 2,
@@ -779,7 +779,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stemGlosses: {
       peal: { en: "be heavy", ar: "ثقُل" },
       aphel: { en: "make heavy", ar: "أثقل" },
-      ethpaal: { en: "be honored", ar: "أُكرم" },
+      ethpaal: { en: "be honored", ar: "أُكرِم" },
     },
     irregularParts: { peal: { passiveParticiple: [] } },
     frequency: 2,
@@ -847,7 +847,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܣܢܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "hate", ar: "أبغض" },
-    stemGlosses: { ethpeel: { en: "be hated", ar: "أُبغض" } },
+    stemGlosses: { ethpeel: { en: "be hated", ar: "أُبغِض" } },
     frequency: 2,
   },
   {
@@ -904,7 +904,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "depart, move", ar: "انتقل، نقل" },
     stemGlosses: {
       peal: { en: "be mad", ar: "جُنّ" },
-      ethpaal: { en: "be moved", ar: "نُقل" },
+      ethpaal: { en: "be moved", ar: "نُقِل" },
     },
     frequency: 2,
   },
@@ -914,7 +914,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܦܪܥ",
     themeVowel: "u",
     stems: ["peal", "ethpeel", "aphel"],
-    gloss: { en: "repay, sprout", ar: "جازى، أفرع" },
+    gloss: { en: "repay, sprout", ar: "جازى، نبت" },
     stemGlosses: {
       ethpeel: { en: "be repaid", ar: "جوزي" },
       aphel: { en: "put forth shoots", ar: "أفرخ" },
@@ -1021,7 +1021,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܒܪܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "create", ar: "خلق" },
-    stemGlosses: { ethpeel: { en: "be created", ar: "خُلق" } },
+    stemGlosses: { ethpeel: { en: "be created", ar: "خُلِق" } },
     frequency: 2,
   },
   {
@@ -1067,7 +1067,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "pael", "ethpaal"],
     gloss: { en: "conquer", ar: "غلب" },
     stemGlosses: {
-      ethpeel: { en: "be conquered", ar: "غُلب" },
+      ethpeel: { en: "be conquered", ar: "غُلِب" },
       pael: { en: "acquit", ar: "برّأ" },
       ethpaal: { en: "be acquitted", ar: "تبرّأ" },
     },
@@ -1162,7 +1162,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     gloss: { en: "beat, flog", ar: "جلد" },
     stemGlosses: {
       peal: { en: "draw, lead", ar: "جذب" },
-      ethpaal: { en: "be flogged", ar: "جُلد" },
+      ethpaal: { en: "be flogged", ar: "جُلِد" },
       ethpeel: { en: "be drawn", ar: "انجذب" },
     },
     frequency: 1,
@@ -1295,7 +1295,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "aphel", "pael"],
     gloss: { en: "send word, take off", ar: "أرسل، خلع" },
     stemGlosses: {
-      ethpeel: { en: "be sent", ar: "أُرسل" },
+      ethpeel: { en: "be sent", ar: "أُرسِل" },
       aphel: { en: "strip", ar: "عرّى" },
       pael: { en: "strip", ar: "عرّى" },
     },
@@ -1316,7 +1316,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܝܣܦ",
     stems: ["aphel", "ettaphal"],
     gloss: { en: "add, do again", ar: "زاد" },
-    stemGlosses: { ettaphal: { en: "be added", ar: "زيد" } },
+    stemGlosses: { ettaphal: { en: "be added", ar: "زِيدَ" } },
     frequency: 1,
   },
   {
@@ -1325,7 +1325,7 @@ export const COMMON_VERBS: VerbEntry[] = [
     root: "ܟܠܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "hinder, forbid", ar: "منع" },
-    stemGlosses: { ethpeel: { en: "be hindered", ar: "مُنع" } },
+    stemGlosses: { ethpeel: { en: "be hindered", ar: "مُنِع" } },
     frequency: 1,
   },
   {

@@ -82,7 +82,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stemGlosses: {
       ethQuadriliteral: { en: "be subject", ar: "خضع" },
       quadriliteral: { en: "subdue", ar: "أخضع" },
-      ethpeel: { en: "be done, be made", ar: "صُنع" },
+      ethpeel: { en: "be done, be made", ar: "صُنِع" },
       aphel: { en: "put to work", ar: "شغّل" },
     },
     frequency: 4,
@@ -96,7 +96,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "know", ar: "عرف" },
     stemGlosses: {
       aphel: { en: "make known", ar: "أعلم" },
-      ethpeel: { en: "be known", ar: "عُرف" },
+      ethpeel: { en: "be known", ar: "عُرِف" },
       ethQuadriliteral: { en: "recognize", ar: "تعرّف" },
       quadriliteral: { en: "signify", ar: "دلّ على" },
     },
@@ -138,7 +138,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "aphel"],
     gloss: { en: "hear", ar: "سمع" },
     stemGlosses: {
-      ethpeel: { en: "be heard, obey", ar: "سُمع، أطاع" },
+      ethpeel: { en: "be heard, obey", ar: "سُمِع، أطاع" },
       aphel: { en: "make heard", ar: "أسمع" },
     },
     frequency: 4,
@@ -149,7 +149,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܫܟܚ",
     stems: ["aphel", "ethpeel"],
     gloss: { en: "find, be able", ar: "وجد، استطاع" },
-    stemGlosses: { ethpeel: { en: "be found", ar: "وُجد" } },
+    stemGlosses: { ethpeel: { en: "be found", ar: "وُجِد" } },
     irregularParts: {
       aphel: {
         perfect: "ܐܶܫܟܰܚ",
@@ -225,7 +225,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܒܥܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "seek, request", ar: "طلب" },
-    stemGlosses: { ethpeel: { en: "be required", ar: "طُلب، لزم" } },
+    stemGlosses: { ethpeel: { en: "be required", ar: "طُلِب، لزم" } },
     frequency: 4,
   },
   {
@@ -312,7 +312,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܫܕܪ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "send", ar: "أرسل" },
-    stemGlosses: { ethpaal: { en: "be sent", ar: "أُرسل" } },
+    stemGlosses: { ethpaal: { en: "be sent", ar: "أُرسِل" } },
     frequency: 3,
   },
   {
@@ -322,7 +322,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "aphel"],
     gloss: { en: "write", ar: "كتب" },
     stemGlosses: {
-      ethpeel: { en: "be written", ar: "كُتب" },
+      ethpeel: { en: "be written", ar: "كُتِب" },
       aphel: { en: "record", ar: "دوّن" },
     },
     frequency: 3,
@@ -334,7 +334,7 @@ export const CORE_VERBS: VerbEntry[] = [
     themeVowel: "a",
     stems: ["peal", "ethpeel"],
     gloss: { en: "take", ar: "أخذ" },
-    stemGlosses: { ethpeel: { en: "be taken", ar: "أُخذ" } },
+    stemGlosses: { ethpeel: { en: "be taken", ar: "أُخِذ" } },
     frequency: 3,
   },
   {
@@ -343,7 +343,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܫܒܩ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "leave, forgive", ar: "ترك، غفر" },
-    stemGlosses: { ethpeel: { en: "be left, be forgiven", ar: "تُرك، غُفر" } },
+    stemGlosses: { ethpeel: { en: "be left, be forgiven", ar: "تُرِك، غُفِر" } },
     frequency: 3,
   },
   {
@@ -352,7 +352,7 @@ export const CORE_VERBS: VerbEntry[] = [
     root: "ܣܘܡ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "put", ar: "وضع" },
-    stemGlosses: { ethpeel: { en: "be put", ar: "وُضع" } },
+    stemGlosses: { ethpeel: { en: "be put", ar: "وُضِع" } },
     irregularParts: { peal: { imperfect: "ܢܣܺܝܡ", imperative: "ܣܺܝܡ" } },
     frequency: 3,
   },
@@ -364,7 +364,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["pael", "ethpaal", "peal", "aphel", "ethQuadriliteral"],
     gloss: { en: "receive", ar: "قبِل" },
     stemGlosses: {
-      ethpaal: { en: "be received", ar: "قُبل" },
+      ethpaal: { en: "be received", ar: "قُبِل" },
       peal: { en: "complain, accuse", ar: "اشتكى" },
       aphel: { en: "face", ar: "واجه" },
       ethQuadriliteral: { en: "be present, befall", ar: "حضر، صادف" },
@@ -379,7 +379,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "hand over", ar: "أسلم، سلّم" },
     stemGlosses: {
       peal: { en: "be complete, agree", ar: "تمّ، وافق" },
-      ethpeel: { en: "be handed over", ar: "أُسلم" },
+      ethpeel: { en: "be handed over", ar: "أُسلِم" },
       pael: { en: "complete", ar: "أتمّ" },
       ethpaal: { en: "be completed", ar: "أُتمّ" },
     },
@@ -421,7 +421,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "eat", ar: "أكل" },
     stemGlosses: {
       aphel: { en: "feed", ar: "أطعم" },
-      ethpeel: { en: "be eaten", ar: "أُكل" },
+      ethpeel: { en: "be eaten", ar: "أُكِل" },
     },
     frequency: 3,
   },
@@ -452,7 +452,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "aphel"],
     gloss: { en: "seize, hold", ar: "أمسك" },
     stemGlosses: {
-      ethpeel: { en: "be seized, be shut", ar: "أُمسك، أُغلق" },
+      ethpeel: { en: "be seized, be shut", ar: "أُمسِك، أُغلِق" },
       aphel: { en: "kindle", ar: "أشعل" },
     },
     irregularParts: {
@@ -496,7 +496,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "aphel"],
     gloss: { en: "take up, carry", ar: "حمل" },
     stemGlosses: {
-      ethpeel: { en: "be taken away", ar: "رُفع" },
+      ethpeel: { en: "be taken away", ar: "رُفِع" },
       aphel: { en: "set out", ar: "ارتحل" },
     },
     frequency: 3,
@@ -602,8 +602,8 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "pael", "ethpeel", "ethpaal"],
     gloss: { en: "command", ar: "أمر" },
     stemGlosses: {
-      ethpeel: { en: "be commanded", ar: "أُمر" },
-      ethpaal: { en: "be commanded", ar: "أُمر" },
+      ethpeel: { en: "be commanded", ar: "أُمِر" },
+      ethpaal: { en: "be commanded", ar: "أُمِر" },
     },
     frequency: 3,
   },
@@ -614,7 +614,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "pael"],
     gloss: { en: "keep, guard", ar: "حفظ" },
     stemGlosses: {
-      ethpeel: { en: "be kept", ar: "حُفظ" },
+      ethpeel: { en: "be kept", ar: "حُفِظ" },
       pael: { en: "preserve", ar: "صان" },
     },
     frequency: 3,
@@ -626,7 +626,7 @@ export const CORE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "pael", "ethpaal"],
     gloss: { en: "kill", ar: "قتل" },
     stemGlosses: {
-      ethpeel: { en: "be killed", ar: "قُتل" },
+      ethpeel: { en: "be killed", ar: "قُتِل" },
       pael: { en: "massacre", ar: "قتّل" },
       ethpaal: { en: "be massacred", ar: "قُتِّل" },
     },
@@ -653,7 +653,7 @@ export const CORE_VERBS: VerbEntry[] = [
     gloss: { en: "give birth", ar: "ولد" },
     stemGlosses: {
       aphel: { en: "beget", ar: "أنجب" },
-      ethpeel: { en: "be born", ar: "وُلد" },
+      ethpeel: { en: "be born", ar: "وُلِد" },
     },
     frequency: 3,
   },

@@ -19,7 +19,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܫܘܓ",
     stems: ["aphel", "ettaphal"],
     gloss: { en: "wash", ar: "غسل" },
-    stemGlosses: { ettaphal: { en: "be washed", ar: "غُسل" } },
+    stemGlosses: { ettaphal: { en: "be washed", ar: "غُسِل" } },
     frequency: 1,
   },
   {
@@ -31,7 +31,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     gloss: { en: "be silent", ar: "سكت" },
     stemGlosses: {
       pael: { en: "silence", ar: "أسكت" },
-      ethpaal: { en: "be silenced", ar: "أُسكت" },
+      ethpaal: { en: "be silenced", ar: "أُسكِت" },
     },
     irregularParts: { peal: { passiveParticiple: "ܫܰܬܺܝܩ" } },
     frequency: 1,
@@ -72,7 +72,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stemGlosses: {
       pael: { en: "set in order", ar: "أصلح" },
       peal: { en: "be restored", ar: "صلُح" },
-      ethpaal: { en: "be set in order", ar: "أُصلح" },
+      ethpaal: { en: "be set in order", ar: "أُصلِح" },
     },
     frequency: 1,
   },
@@ -187,7 +187,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܣܠܝ",
     stems: ["aphel", "ethpeel"],
     gloss: { en: "reject", ar: "رذل" },
-    stemGlosses: { ethpeel: { en: "be rejected", ar: "رُذل" } },
+    stemGlosses: { ethpeel: { en: "be rejected", ar: "رُذِل" } },
     frequency: 1,
   },
   {
@@ -196,7 +196,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܪܓܡ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "stone", ar: "رجم" },
-    stemGlosses: { ethpeel: { en: "be stoned", ar: "رُجم" } },
+    stemGlosses: { ethpeel: { en: "be stoned", ar: "رُجِم" } },
     frequency: 1,
   },
   {
@@ -246,7 +246,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܚܨܕ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "reap", ar: "حصد" },
-    stemGlosses: { ethpeel: { en: "be reaped", ar: "حُصد" } },
+    stemGlosses: { ethpeel: { en: "be reaped", ar: "حُصِد" } },
     frequency: 1,
   },
   {
@@ -289,7 +289,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "anoint, measure", ar: "مسح، قاس" },
-    stemGlosses: { ethpeel: { en: "be anointed", ar: "مُسح" } },
+    stemGlosses: { ethpeel: { en: "be anointed", ar: "مُسِح" } },
     frequency: 1,
   },
   {
@@ -318,7 +318,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     gloss: { en: "overtake, comprehend", ar: "أدرك" },
     stemGlosses: {
       peal: { en: "tread", ar: "وطئ" },
-      ethpeel: { en: "be comprehended", ar: "أُدرك" },
+      ethpeel: { en: "be comprehended", ar: "أُدرِك" },
     },
     frequency: 1,
   },
@@ -356,7 +356,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܣܪܩ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "empty", ar: "أفرغ" },
-    stemGlosses: { ethpaal: { en: "be emptied", ar: "أُفرغ" } },
+    stemGlosses: { ethpaal: { en: "be emptied", ar: "أُفرِغ" } },
     frequency: 1,
   },
   {
@@ -385,7 +385,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܩܨܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "break bread", ar: "كسر الخبز" },
-    stemGlosses: { ethpeel: { en: "be broken", ar: "كُسر" } },
+    stemGlosses: { ethpeel: { en: "be broken", ar: "كُسِر" } },
     frequency: 1,
   },
   {
@@ -485,7 +485,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "pael", "ethpeel"],
     gloss: { en: "bury", ar: "دفن" },
-    stemGlosses: { ethpeel: { en: "be buried", ar: "دُفن" } },
+    stemGlosses: { ethpeel: { en: "be buried", ar: "دُفِن" } },
     frequency: 1,
   },
   {
@@ -503,7 +503,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܓܢܒ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "steal", ar: "سرق" },
-    stemGlosses: { ethpeel: { en: "be stolen", ar: "سُرق" } },
+    stemGlosses: { ethpeel: { en: "be stolen", ar: "سُرِق" } },
     frequency: 1,
   },
   {
@@ -533,7 +533,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܛܠܡ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "wrong, reject", ar: "ظلم، جحد" },
-    stemGlosses: { ethpeel: { en: "be wronged", ar: "ظُلم" } },
+    stemGlosses: { ethpeel: { en: "be wronged", ar: "ظُلِم" } },
     frequency: 1,
   },
   {
@@ -657,7 +657,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܢܨܒ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "plant", ar: "غرس" },
-    stemGlosses: { ethpeel: { en: "be planted", ar: "غُرس" } },
+    stemGlosses: { ethpeel: { en: "be planted", ar: "غُرِس" } },
     frequency: 1,
   },
   {
@@ -693,7 +693,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     gloss: { en: "carry, bear", ar: "حمل" },
     stemGlosses: {
       aphel: { en: "load", ar: "حمّل" },
-      ethpeel: { en: "be carried", ar: "حُمل" },
+      ethpeel: { en: "be carried", ar: "حُمِل" },
     },
     frequency: 1,
   },
@@ -724,7 +724,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܒܠܥ",
     stems: ["peal", "ethpeel"],
-    gloss: { en: "swallow, be beaten", ar: "بلع، ضُرب" },
+    gloss: { en: "swallow, be beaten", ar: "بلع، ضُرِب" },
     stemGlosses: { ethpeel: { en: "be swallowed", ar: "ابتُلع" } },
     frequency: 1,
   },
@@ -805,7 +805,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܢܩܫ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "knock, pitch a tent", ar: "قرع، نصب خيمة" },
-    stemGlosses: { ethpeel: { en: "be struck", ar: "قُرع" } },
+    stemGlosses: { ethpeel: { en: "be struck", ar: "قُرِع" } },
     frequency: 1,
   },
   {
@@ -899,7 +899,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܒܨܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "search", ar: "فتّش" },
-    stemGlosses: { ethpeel: { en: "be examined", ar: "فُحص" } },
+    stemGlosses: { ethpeel: { en: "be examined", ar: "فُحِص" } },
     frequency: 1,
   },
   {
@@ -950,7 +950,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܚܬܡ",
     stems: ["peal", "pael", "ethpeel"],
     gloss: { en: "seal", ar: "ختم" },
-    stemGlosses: { ethpeel: { en: "be sealed", ar: "خُتم" } },
+    stemGlosses: { ethpeel: { en: "be sealed", ar: "خُتِم" } },
     frequency: 1,
   },
   {
@@ -968,7 +968,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܨܚܝ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "revile", ar: "شتم" },
-    stemGlosses: { ethpaal: { en: "be reviled", ar: "شُتم" } },
+    stemGlosses: { ethpaal: { en: "be reviled", ar: "شُتِم" } },
     frequency: 1,
   },
   {
@@ -984,7 +984,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܬܩܠ",
     stems: ["ethpeel", "peal", "aphel"],
-    gloss: { en: "stumble, be weighed", ar: "عثر، وُزن" },
+    gloss: { en: "stumble, be weighed", ar: "عثر، وُزِن" },
     stemGlosses: {
       peal: { en: "weigh", ar: "وزن" },
       aphel: { en: "trip up", ar: "أعثر" },
@@ -1050,7 +1050,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܚܒܫ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "imprison", ar: "حبس" },
-    stemGlosses: { ethpeel: { en: "be imprisoned", ar: "حُبس" } },
+    stemGlosses: { ethpeel: { en: "be imprisoned", ar: "حُبِس" } },
   },
   {
     lemma: "ܠܳܛ",
@@ -1058,7 +1058,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܠܘܛ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "curse", ar: "لعن" },
-    stemGlosses: { ethpeel: { en: "be cursed", ar: "لُعن" } },
+    stemGlosses: { ethpeel: { en: "be cursed", ar: "لُعِن" } },
   },
   {
     lemma: "ܢܫܰܒ",
@@ -1113,7 +1113,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "ethpaal"],
     gloss: { en: "show mercy", ar: "حنّ" },
     stemGlosses: {
-      ethpeel: { en: "find mercy", ar: "رُحم" },
+      ethpeel: { en: "find mercy", ar: "رُحِم" },
       ethpaal: { en: "implore", ar: "تضرّع" },
     },
   },
@@ -1304,7 +1304,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܪܫܡ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "mark, inscribe", ar: "رسم" },
-    stemGlosses: { ethpeel: { en: "be inscribed", ar: "رُسم" } },
+    stemGlosses: { ethpeel: { en: "be inscribed", ar: "رُسِم" } },
   },
   {
     lemma: "ܬܓܪ",
@@ -1320,7 +1320,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     themeVowel: "a",
     stems: ["peal", "ethpeel"],
     gloss: { en: "envy", ar: "حسد" },
-    stemGlosses: { ethpeel: { en: "be envied", ar: "حُسد" } },
+    stemGlosses: { ethpeel: { en: "be envied", ar: "حُسِد" } },
   },
   {
     lemma: "ܠܚܶܡ",
@@ -1339,7 +1339,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܨܠܒ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "crucify", ar: "صلب" },
-    stemGlosses: { ethpeel: { en: "be crucified", ar: "صُلب" } },
+    stemGlosses: { ethpeel: { en: "be crucified", ar: "صُلِب" } },
   },
   {
     lemma: "ܐܶܒܰܠ",
@@ -1380,7 +1380,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܕܒܚ",
     stems: ["peal", "pael", "ethpeel"],
     gloss: { en: "sacrifice", ar: "ذبح" },
-    stemGlosses: { ethpeel: { en: "be sacrificed", ar: "ذُبح" } },
+    stemGlosses: { ethpeel: { en: "be sacrificed", ar: "ذُبِح" } },
   },
   {
     lemma: "ܚܠܰܛ",
@@ -1402,8 +1402,8 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܚܬܪ",
     stems: ["ethpeel", "ethpaal", "peal", "aphel"],
-    gloss: { en: "be proud", ar: "انتفخ" },
-    stemGlosses: { aphel: { en: "make proud", ar: "نفخ" } },
+    gloss: { en: "be proud", ar: "تكبّر" },
+    stemGlosses: { aphel: { en: "make proud", ar: "جعله يتكبّر" } },
   },
   {
     lemma: "ܢܟܰܣ",
@@ -1411,7 +1411,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܢܟܣ",
     stems: ["peal", "pael", "ethpeel"],
     gloss: { en: "slaughter", ar: "نحر" },
-    stemGlosses: { ethpeel: { en: "be slaughtered", ar: "نُحر" } },
+    stemGlosses: { ethpeel: { en: "be slaughtered", ar: "نُحِر" } },
   },
   {
     lemma: "ܣܚܰܦ",
@@ -1511,7 +1511,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܓܠܙ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "deprive", ar: "حرم" },
-    stemGlosses: { ethpeel: { en: "be deprived", ar: "حُرم" } },
+    stemGlosses: { ethpeel: { en: "be deprived", ar: "حُرِم" } },
   },
   {
     lemma: "ܡܙܰܓ",
@@ -1692,7 +1692,7 @@ export const OCCASIONAL_VERBS: VerbEntry[] = [
     root: "ܩܦܚ",
     stems: ["pael", "peal", "ethpaal"],
     gloss: { en: "strike with the fist", ar: "لكم" },
-    stemGlosses: { ethpaal: { en: "be struck", ar: "لُكم" } },
+    stemGlosses: { ethpaal: { en: "be struck", ar: "لُكِم" } },
   },
   {
     lemma: "ܩܫܳܐ",

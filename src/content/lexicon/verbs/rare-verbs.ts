@@ -29,7 +29,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܠܒܟ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "grasp", ar: "أمسك" },
-    stemGlosses: { ethpeel: { en: "be grasped", ar: "أُمسك" } },
+    stemGlosses: { ethpeel: { en: "be grasped", ar: "أُمسِك" } },
     frequency: 1,
   },
   {
@@ -38,7 +38,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܟܒܫ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "subdue", ar: "أخضع" },
-    stemGlosses: { ethpeel: { en: "be subdued", ar: "أُخضع" } },
+    stemGlosses: { ethpeel: { en: "be subdued", ar: "أُخضِع" } },
     frequency: 1,
   },
   {
@@ -89,7 +89,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܕܚܩ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "drive away", ar: "دفع، طرد" },
-    stemGlosses: { ethpeel: { en: "be driven away", ar: "طُرد" } },
+    stemGlosses: { ethpeel: { en: "be driven away", ar: "طُرِد" } },
   },
   {
     lemma: "ܙܰܡܶܢ",
@@ -211,8 +211,8 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "ethpaal"],
     gloss: { en: "defraud", ar: "غبن" },
     stemGlosses: {
-      ethpeel: { en: "be defrauded", ar: "غُبن" },
-      ethpaal: { en: "be defrauded", ar: "غُبن" },
+      ethpeel: { en: "be defrauded", ar: "غُبِن" },
+      ethpaal: { en: "be defrauded", ar: "غُبِن" },
     },
   },
   {
@@ -256,7 +256,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܪܡ",
     stems: ["aphel", "ethpeel"],
     gloss: { en: "ban, excommunicate", ar: "حرم" },
-    stemGlosses: { ethpeel: { en: "be banned", ar: "حُرم" } },
+    stemGlosses: { ethpeel: { en: "be banned", ar: "حُرِم" } },
   },
   {
     lemma: "ܕܩ",
@@ -322,7 +322,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "pael", "ethpaal"],
     gloss: { en: "know", ar: "عرف" },
     stemGlosses: {
-      pael: { en: "make wise", ar: "حكّم" },
+      pael: { en: "make wise", ar: "جعله حكيمًا" },
       ethpaal: { en: "become wise", ar: "تعقّل" },
     },
   },
@@ -332,7 +332,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܫܘܙܒ",
     stems: ["quadriliteral", "ethQuadriliteral"],
     gloss: { en: "rescue", ar: "أنقذ" },
-    stemGlosses: { ethQuadriliteral: { en: "be rescued", ar: "أُنقذ" } },
+    stemGlosses: { ethQuadriliteral: { en: "be rescued", ar: "أُنقِذ" } },
   },
   {
     lemma: "ܓܒܰܠ",
@@ -340,7 +340,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܓܒܠ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "form, mold", ar: "جبل" },
-    stemGlosses: { ethpeel: { en: "be formed", ar: "جُبل" } },
+    stemGlosses: { ethpeel: { en: "be formed", ar: "جُبِل" } },
   },
   {
     lemma: "ܓܰܪ",
@@ -506,7 +506,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܦܠܫ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "break through", ar: "نقب" },
-    stemGlosses: { ethpeel: { en: "be broken into", ar: "نُقب" } },
+    stemGlosses: { ethpeel: { en: "be broken into", ar: "نُقِب" } },
   },
   {
     lemma: "ܪܰܣ",
@@ -597,7 +597,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܡܠ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "gather in", ar: "خزن" },
-    stemGlosses: { ethpeel: { en: "be gathered in", ar: "خُزن" } },
+    stemGlosses: { ethpeel: { en: "be gathered in", ar: "خُزِن" } },
   },
   {
     lemma: "ܛܡܰܪ",
@@ -606,7 +606,7 @@ export const RARE_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "bury, hide", ar: "طمر" },
-    stemGlosses: { ethpeel: { en: "be hidden", ar: "طُمر" } },
+    stemGlosses: { ethpeel: { en: "be hidden", ar: "طُمِر" } },
   },
   {
     lemma: "ܥܰܙ",
@@ -645,7 +645,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܒܙܙ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "plunder", ar: "نهب" },
-    stemGlosses: { ethpeel: { en: "be plundered", ar: "نُهب" } },
+    stemGlosses: { ethpeel: { en: "be plundered", ar: "نُهِب" } },
   },
   {
     lemma: "ܒܳܬ",
@@ -916,7 +916,7 @@ export const RARE_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܩܨܨ",
     stems: ["peal"],
-    gloss: { en: "agree on terms", ar: "قاول" },
+    gloss: { en: "agree on terms", ar: "اتّفق على أجر" },
   },
   {
     lemma: "ܪܥܬ",
@@ -976,7 +976,7 @@ export const RARE_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "betroth", ar: "خطب" },
-    stemGlosses: { ethpeel: { en: "be betrothed", ar: "خُطب" } },
+    stemGlosses: { ethpeel: { en: "be betrothed", ar: "خُطِب" } },
   },
   {
     lemma: "ܛܶܐܒ",
@@ -1039,7 +1039,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܐܦܝ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "bake", ar: "خبز" },
-    stemGlosses: { ethpeel: { en: "be baked", ar: "خُبز" } },
+    stemGlosses: { ethpeel: { en: "be baked", ar: "خُبِز" } },
   },
   {
     lemma: "ܐܶܠܳܐ",
@@ -1186,7 +1186,7 @@ export const RARE_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܗܓܝ",
     stems: ["ethpaal", "peal"],
-    gloss: { en: "meditate", ar: "هذّ، تأمّل" },
+    gloss: { en: "meditate", ar: "تأمّل" },
   },
   {
     lemma: "ܗܕܐ",
@@ -1290,7 +1290,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܛܪܕ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "drive out", ar: "طرد" },
-    stemGlosses: { ethpeel: { en: "be driven out", ar: "طُرد" } },
+    stemGlosses: { ethpeel: { en: "be driven out", ar: "طُرِد" } },
   },
   {
     lemma: "ܝܠܠ",
@@ -1432,7 +1432,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܢܣܟ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "pour, cast metal", ar: "سكب، سبك" },
-    stemGlosses: { ethpeel: { en: "be poured", ar: "سُكب" } },
+    stemGlosses: { ethpeel: { en: "be poured", ar: "سُكِب" } },
   },
   {
     lemma: "ܢܦܰܚ",
@@ -1537,7 +1537,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܥܨܝ",
     stems: ["peal", "pael", "ethpeel"],
     gloss: { en: "force, resist", ar: "أكره، قاوم" },
-    stemGlosses: { ethpeel: { en: "be forced", ar: "أُكره" } },
+    stemGlosses: { ethpeel: { en: "be forced", ar: "أُكرِه" } },
   },
   {
     lemma: "ܥܬܶܩ",
@@ -1667,7 +1667,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܩܠܣ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "extol", ar: "مدح" },
-    stemGlosses: { ethpaal: { en: "be extolled", ar: "مُدح" } },
+    stemGlosses: { ethpaal: { en: "be extolled", ar: "مُدِح" } },
   },
   {
     lemma: "ܩܢܰܛ",
@@ -1781,7 +1781,7 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["pael", "ethpaal", "peal"],
     gloss: { en: "grant", ar: "وهب" },
     stemGlosses: {
-      ethpaal: { en: "be granted", ar: "وُهب" },
+      ethpaal: { en: "be granted", ar: "وُهِب" },
       peal: { en: "alight, settle", ar: "حطّ، سكن" },
     },
   },
@@ -1791,7 +1791,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܫܟܠܠ",
     stems: ["quadriliteral", "ethQuadriliteral"],
     gloss: { en: "finish building", ar: "أنجز" },
-    stemGlosses: { ethQuadriliteral: { en: "be finished", ar: "أُنجز" } },
+    stemGlosses: { ethQuadriliteral: { en: "be finished", ar: "أُنجِز" } },
   },
   {
     lemma: "ܫܦܶܠ",
@@ -1864,7 +1864,7 @@ export const RARE_VERBS: VerbEntry[] = [
     gloss: { en: "cook", ar: "طبخ" },
     stemGlosses: {
       peal: { en: "ripen", ar: "نضج" },
-      ethpaal: { en: "be cooked", ar: "طُبخ" },
+      ethpaal: { en: "be cooked", ar: "طُبِخ" },
     },
   },
   {
@@ -1873,7 +1873,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܪܒ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "slay, lay waste", ar: "قتل، دمّر" },
-    stemGlosses: { ethpeel: { en: "be slain", ar: "قُتل" } },
+    stemGlosses: { ethpeel: { en: "be slain", ar: "قُتِل" } },
   },
   {
     lemma: "ܢܰܕ",
@@ -1918,7 +1918,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܢܩܝ",
     stems: ["pael", "ethpaal"],
     gloss: { en: "pour a libation", ar: "سكب سكيبًا" },
-    stemGlosses: { ethpaal: { en: "be poured out", ar: "سُكب" } },
+    stemGlosses: { ethpaal: { en: "be poured out", ar: "سُكِب" } },
   },
   {
     lemma: "ܢܩܰܪ",
@@ -2007,8 +2007,8 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "ethpeel", "ethpaal"],
     gloss: { en: "find fault", ar: "عذل" },
     stemGlosses: {
-      ethpeel: { en: "be blamed", ar: "عُذل" },
-      ethpaal: { en: "be blamed", ar: "عُذل" },
+      ethpeel: { en: "be blamed", ar: "عُذِل" },
+      ethpaal: { en: "be blamed", ar: "عُذِل" },
     },
   },
   {
@@ -2029,7 +2029,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܐܢܣ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "constrain", ar: "قسر" },
-    stemGlosses: { ethpeel: { en: "be constrained", ar: "قُسر" } },
+    stemGlosses: { ethpeel: { en: "be constrained", ar: "قُسِر" } },
   },
   {
     lemma: "ܓܠܰܦ",
@@ -2118,6 +2118,7 @@ export const RARE_VERBS: VerbEntry[] = [
     homographIndex: 2,
     root: "ܥܪܒ",
     stems: ["peal"],
+    themeVowel: "u",
     gloss: { en: "stand surety, sift", ar: "كفل، غربل" },
   },
   {
@@ -2161,7 +2162,7 @@ export const RARE_VERBS: VerbEntry[] = [
     partOfSpeech: "verb",
     root: "ܪܫܥ",
     stems: ["aphel"],
-    gloss: { en: "act wickedly", ar: "نافق، فجر" },
+    gloss: { en: "act wickedly", ar: "فجر، أثم" },
   },
   {
     lemma: "ܫܒܬ",
@@ -2265,7 +2266,7 @@ export const RARE_VERBS: VerbEntry[] = [
     themeVowel: "u",
     stems: ["peal", "ethpeel"],
     gloss: { en: "shut in", ar: "حجز" },
-    stemGlosses: { ethpeel: { en: "be shut in", ar: "حُجز" } },
+    stemGlosses: { ethpeel: { en: "be shut in", ar: "حُجِز" } },
   },
   {
     lemma: "ܫܪܰܩ",
@@ -2310,7 +2311,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܣܠ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "wean", ar: "فطم" },
-    stemGlosses: { ethpeel: { en: "be weaned", ar: "فُطم" } },
+    stemGlosses: { ethpeel: { en: "be weaned", ar: "فُطِم" } },
   },
   {
     lemma: "ܢܰܚܶܫ",
@@ -2389,8 +2390,8 @@ export const RARE_VERBS: VerbEntry[] = [
     stems: ["peal", "pael", "ethpeel", "ethpaal"],
     gloss: { en: "peel, scrape", ar: "قشر" },
     stemGlosses: {
-      ethpeel: { en: "be scraped", ar: "قُشر" },
-      ethpaal: { en: "be scraped", ar: "قُشر" },
+      ethpeel: { en: "be scraped", ar: "قُشِر" },
+      ethpaal: { en: "be scraped", ar: "قُشِر" },
     },
   },
   {
@@ -2444,7 +2445,7 @@ export const RARE_VERBS: VerbEntry[] = [
     root: "ܚܣܟ",
     stems: ["peal", "ethpeel"],
     gloss: { en: "withhold", ar: "أمسك عن" },
-    stemGlosses: { ethpeel: { en: "be withheld", ar: "مُنع" } },
+    stemGlosses: { ethpeel: { en: "be withheld", ar: "مُنِع" } },
   },
   {
     lemma: "ܓܰܘܙܶܠ",
