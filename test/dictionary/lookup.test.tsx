@@ -180,6 +180,14 @@ describe("the analysis card", () => {
     ).toBeOnTheScreen();
   });
 
+  it("shows both pills of a repeated proclitic", async () => {
+    await renderDictionary();
+
+    await pasteQuery("ܕܕܡܠܟܘܬܐ");
+
+    expect(screen.getAllByRole("link", { name: "of, that" })).toHaveLength(2);
+  });
+
   it("says so for a word that the lexicon lacks", async () => {
     await renderDictionary();
 

@@ -96,8 +96,9 @@ export function ReadingCard({
         </View>
       </Touchable>
       <View className="flex-row flex-wrap px-[11px]">
-        {labels.map((label) => (
-          <ParsePill key={label.text} label={label} onOpenCard={onOpenCard} />
+        {labels.map((label, labelIndex) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: a proclitic can occur twice, so only its index identifies it.
+          <ParsePill key={labelIndex} label={label} onOpenCard={onOpenCard} />
         ))}
         {children}
       </View>
