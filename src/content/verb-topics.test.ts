@@ -67,6 +67,17 @@ it.each([
   expect(new Set(matchCounts)).toEqual(new Set([1]));
 });
 
+it.each([
+  ["ܐܰܫܠܶܡ", "Aphel imperfect"],
+  ["ܐܶܬܟܬܶܒ", "Ethpeel imperfect"],
+])("does not mark the first-person reading of %s wrong: %s", (subject, reading) => {
+  const question = listVerbQuestions().find(
+    ({ prompt }) => prompt === `${subject}\nWhich form of the verb is this?`
+  );
+
+  expect(question.options).not.toContain(reading);
+});
+
 it.each(
   LOCALES
 )("shares no %s gloss between the words of a vocabulary card", (locale) => {

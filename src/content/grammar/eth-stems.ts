@@ -48,7 +48,7 @@ export const ETH_STEM_CARDS: CardDefinition[] = [
     title: { en: "The Ethpeel imperfect", ar: "مضارع إتْفْعِل" },
     build: () => ({
       body: {
-        en: "The personal prefix replaces the alaph, giving *net-* and *tet-*. Before an ending the stem changes to *-qaṭl-*, as in the perfect.\n\nThe “I” form is identical to the “he” form of the perfect.",
+        en: "The personal prefix replaces the alaph, giving *net-* and *tet-*. Before an ending *-qṭel* changes to *-qaṭl-*, as in the perfect.\n\nThe “I” form is identical to the “he” form of the perfect.",
         ar: "يحل حرف المضارعة محل الأولف وتبقى تاء الوزن: *net-* و*tet-*. وقبل اللاحقة تسكن العين وتُحرَّك الفاء بالفتاح كما في الماضي.\n\nومضارع المتكلم يطابق ماضي الغائب.",
       },
       table: buildTenseTable("beKilled", "imperfect"),
@@ -81,11 +81,11 @@ export const ETH_STEM_CARDS: CardDefinition[] = [
     title: { en: "Eth- imperatives", ar: "الأمر من إتْفْعِل وإتْفَعَّل" },
     build: () => ({
       body: {
-        en: prose`The Ethpaal imperative looks like its perfect. You will hear ${getVerb("haveMercy", "imperative")} “have mercy” throughout the liturgy.\n\nThe Ethpeel imperative has *a* after the first radical and no vowel after the second. Western texts often shorten the Ethpaal in the same way.`,
-        ar: prose`أمر إتْفَعَّل على صورة ماضيه، ومنه ${getVerb("haveMercy", "imperative")} «ارحمْ» الذي يتردد في الصلوات.\n\nأما أمر إتْفْعِل ففاؤه بالفتاح وعينه ساكنة. وكثيرًا ما تُسكِّن النصوص الغربية عين إتْفَعَّل في الأمر أيضًا.`,
+        en: prose`The Ethpaal imperative looks like its perfect. You will hear ${getVerb("haveMercy", "imperative")} “have mercy” throughout the liturgy.\n\nThe Ethpeel imperative, as in “be planted”, has *a* after the first radical and no vowel after the second. Western texts often shorten the Ethpaal in the same way.`,
+        ar: prose`أمر إتْفَعَّل على صورة ماضيه، ومنه ${getVerb("haveMercy", "imperative")} «ارحمْ» الذي يتردد في الصلوات.\n\nأما أمر إتْفْعِل ففاؤه بالفتاح وعينه ساكنة، كما في آخر أفعال الجدول. وكثيرًا ما تُسكِّن النصوص الغربية عين إتْفَعَّل في الأمر أيضًا.`,
       },
       table: buildVerbListTable(
-        ["haveMercy", "approach", "beHeard"],
+        ["haveMercy", "approach", "bePlanted"],
         ["perfect", "imperative"]
       ),
     }),

@@ -1,3 +1,5 @@
+import { buildClauseCells } from "@/content/paradigms/clauses";
+import { HEADINGS } from "@/content/paradigms/headings";
 import {
   listObjectSuffixRows,
   listPluralObjectRows,
@@ -8,6 +10,19 @@ import { getVerb } from "@/content/paradigms/verbs";
 import { prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import type { PersonKey } from "@/lib/morphology/parse";
+
+/** Includes the 2fs, 2mp and 2fp, which are unattested on this form and so not drilled. */
+const SUFFIX_PERSONS: PersonKey[] = [
+  "3ms",
+  "3fs",
+  "2ms",
+  "2fs",
+  "1cs",
+  "2mp",
+  "2fp",
+  "1cp",
+];
 
 export const OBJECT_SUFFIX_CARDS: CardDefinition[] = [
   {
@@ -18,7 +33,12 @@ export const OBJECT_SUFFIX_CARDS: CardDefinition[] = [
         en: "A pronoun object is attached to the verb. The suffixes are nearly those of a singular noun, but “me” is *-an(y)*, with a nun.\n\nBefore a suffix that begins with a vowel, *šbaq* becomes *šabq-*.",
         ar: "يتصل ضمير المفعول بالفعل كما في العربية. وهذه الضمائر تكاد تطابق ضمائر الاسم المفرد، إلا أن ضمير المتكلم *-an(y)* فيه نون كنون الوقاية.\n\nوقبل الضمير المبدوء بحركة يصير *šbaq* إلى *šabq-*.",
       },
-      table: buildParadigmTable(listObjectSuffixRows("leave", "suffixes")),
+      table: {
+        headings: [HEADINGS.meaning, HEADINGS.form],
+        rows: SUFFIX_PERSONS.map((object) =>
+          buildClauseCells("leave", { tense: "perfect", person: "3ms", object })
+        ),
+      },
     }),
   },
   {
@@ -37,8 +57,8 @@ export const OBJECT_SUFFIX_CARDS: CardDefinition[] = [
     title: { en: "After “she” and “I”", ar: "مع «هي» و«أنا»" },
     build: () => ({
       body: {
-        en: "Before most suffixes, *šebqat* “she left” and *šebqet* “I left” both become *šbaqt-*.\n\nSo “she left him” and “I left him” have the same letters and vowels, and the context decides.",
-        ar: "قبل أكثر الضمائر تصير *šebqat* «تركَتْ» و*šebqet* «تركْتُ» كلتاهما إلى *šbaqt-*.\n\nفتتفق «تركَتْه» و«تركْتُه» في الحروف والحركات، والسياق يفصل بينهما.",
+        en: "Before most suffixes, *šebqat* “she left” and *šebqet* “I left” both become *šbaqt-*.\n\nSo “she left him” and “I left him” have the same letters and vowels. They differ only in sound: the taw is soft in “she” and hard in “I”.",
+        ar: "قبل أكثر الضمائر تصير *šebqat* «تركَتْ» و*šebqet* «تركْتُ» كلتاهما إلى *šbaqt-*.\n\nفتتفق «تركَتْه» و«تركْتُه» في الحروف والحركات، وتفترقان في النطق: فالتاء مركَّخة مع «هي» ومقشّاة مع «أنا».",
       },
       table: buildParadigmTable(
         listObjectSuffixRows("leave", "after-she-and-i")
@@ -59,8 +79,8 @@ export const OBJECT_SUFFIX_CARDS: CardDefinition[] = [
       });
       return {
         body: {
-          en: prose`These forms join the suffix with a long *ā*, and “him” becomes *-āy(hy)*.\n\nOnly that vowel separates ${youLeftMe} “you left me”, the cry from the cross, from ${sheLeftMe} “she left me”.`,
-          ar: prose`يتصل الضمير بهاتين الصيغتين بعد زقاف، ويصير ضمير الغائب *-āy(hy)*.\n\nوهذه الحركة هي الفارق بين ${youLeftMe} «تركْتَني»، وهي صرخة المسيح على الصليب، وبين ${sheLeftMe} «تركَتْني».`,
+          en: prose`These forms join the suffix with a long *ā*, and “him” becomes *-āy(hy)*.\n\nIn writing, only that vowel separates ${youLeftMe} “you left me”, the cry from the cross, from ${sheLeftMe} “she left me”.`,
+          ar: prose`يتصل الضمير بهاتين الصيغتين بعد زقاف، ويصير ضمير الغائب *-āy(hy)*.\n\nوهذه الحركة هي الفارق في الكتابة بين ${youLeftMe} «تركْتَني»، وهي صرخة المسيح على الصليب، وبين ${sheLeftMe} «تركَتْني».`,
         },
         table: buildParadigmTable(
           listObjectSuffixRows("leave", "after-you-and-we")
@@ -106,7 +126,7 @@ export const OBJECT_SUFFIX_CARDS: CardDefinition[] = [
     title: { en: "On the infinitive", ar: "مع المصدر الميمي" },
     build: () => ({
       body: {
-        en: "The Peal infinitive takes the same suffixes as “he left”, and loses its *a* before a vowel.\n\nA participle used as a verb takes no object suffix. Its object follows as a separate word, with lamadh.",
+        en: "The Peal infinitive takes the same suffixes as “he left”, and loses its *a* before a vowel.\n\nA participle used as a verb takes no object suffix. A pronoun object follows it as a separate word: lamadh with a suffix.",
         ar: "تتصل بمصدر فْعَل الضمائر التي تتصل بماضي الغائب، ويسقط فتاح عينه قبل الحركة.\n\nأما اسم الفاعل العامل عمل الفعل فلا يتصل به ضمير المفعول، بل يأتي بعده متصلًا باللومذ.",
       },
       table: buildParadigmTable(listSuffixedInfinitiveRows()),

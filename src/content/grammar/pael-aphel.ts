@@ -25,8 +25,8 @@ export const PAEL_APHEL_CARDS: CardDefinition[] = [
     title: { en: "One root, several stems", ar: "جذر واحد وأوزان عدة" },
     build: () => ({
       body: {
-        en: prose`A root can be cast in several patterns, called stems, each with its own meaning. The Pael doubles the second radical, though the letter is written once.\n\nIt often makes the action stronger, or makes someone else do it: ${getVerb("buy")} is “buy” and ${getVerb("sell")} is “sell”. Some verbs have no Peal at all.`,
-        ar: prose`يُصاغ الجذر على أوزان لكل منها معناه. ووزن فَعِّل نظير «فعَّل» في العربية: عينه مشددة، وإن لم تُرسم عليها شدة.\n\nويفيد التكثير أو التعدية غالبًا: فالفعل ${getVerb("buy")} «اشترى» يصير ${getVerb("sell")} «باع». ومن الأفعال ما لا مجرد له.`,
+        en: prose`A root can be cast in several patterns, called stems, each with its own meaning. The Pael doubles the second radical, though the letter is written once.\n\nIt often makes the action stronger, or makes someone else do it: ${getVerb("buy")} is “buy” and ${getVerb("sell")} is “sell”. In “teach”, the alaph is no prefix: it stands for the yudh of the root. Some verbs have no Peal at all.`,
+        ar: prose`يُصاغ الجذر على أوزان لكل منها معناه. ووزن فَعِّل نظير «فعَّل» في العربية: عينه مشددة، وإن لم تُرسم عليها شدة.\n\nويفيد التكثير أو التعدية غالبًا: فالفعل ${getVerb("buy")} «اشترى» يصير ${getVerb("sell")} «باع». وأولف «علّم» ليست زائدة، بل هي بدل من يوذ الجذر. ومن الأفعال ما لا مجرد له.`,
       },
       table: buildDerivationTable(
         [localizeParse({ stem: "peal" }), localizeParse({ stem: "pael" })],
@@ -79,8 +79,8 @@ export const PAEL_APHEL_CARDS: CardDefinition[] = [
     title: { en: "The Aphel: causing an action", ar: "أَفْعِل: وزن التعدية" },
     build: () => ({
       body: {
-        en: prose`The Aphel puts *ʾa-* before the root, and usually means to make someone do what the Peal says: ${getVerb("wear")} is “wear” and ${getVerb("clothe")} is “clothe”.\n\nA few have no such sense, like ${getVerb("preach")} “preach”.`,
-        ar: prose`وزن أَفْعِل نظير «أفعَل» في العربية: تُزاد أولف قبل الجذر فتفيد التعدية غالبًا، فالفعل ${getVerb("wear")} «لبس» يصير ${getVerb("clothe")} «ألبس».\n\nوقد يخلو من معنى التعدية، مثل ${getVerb("preach")} «كرز».`,
+        en: prose`The Aphel puts *ʾa-* before the root, and usually means to make someone do what the Peal says: ${getVerb("wear")} is “wear” and ${getVerb("clothe")} is “clothe”. In “bring out”, the nun of the root is absorbed.\n\nSome Aphel verbs have no such sense, like ${getVerb("preach")} “preach”.`,
+        ar: prose`وزن أَفْعِل نظير «أفعَل» في العربية: تُزاد أولف قبل الجذر فتفيد التعدية غالبًا، فالفعل ${getVerb("wear")} «لبس» يصير ${getVerb("clothe")} «ألبس». وفي «أخرج» تُدغم نون الجذر فيما بعدها.\n\nوقد يخلو الوزن من معنى التعدية، مثل ${getVerb("preach")} «كرز».`,
       },
       table: buildDerivationTable(
         [localizeParse({ stem: "peal" }), localizeParse({ stem: "aphel" })],

@@ -32,8 +32,8 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "The active participle", ar: "اسم الفاعل" },
     build: () => ({
       body: {
-        en: prose`The active participle, “writing”, has *ā* after the first radical. It shows gender and number with the endings of the absolute state, and its *e* drops out before them.\n\nWithout vowels, ${removeVowels(getVerb("write", "activeParticiple"))} can be the participle or the perfect.`,
-        ar: prose`اسم الفاعل نظير «كاتِب»، غير أن مدّه زقاف على الفاء لا يُكتب ألفًا. يؤنَّث ويُجمع بلواحق حالة الجزم، فتسقط حركة عينه.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getVerb("write", "activeParticiple"))} اسم الفاعل والماضي.`,
+        en: prose`The active participle, “writing”, has *ā* after the first radical. It shows gender and number with the endings of the absolute state, and its *e* drops out before them. Only the feminine plural takes seyame.\n\nWithout vowels, ${removeVowels(getVerb("write", "activeParticiple"))} can be the participle or the perfect.`,
+        ar: prose`اسم الفاعل نظير «كاتِب»، غير أن مدّه زقاف على الفاء لا يُكتب ألفًا. يؤنَّث ويُجمع بلواحق حالة الجزم، فتسقط حركة عينه. ولا يأخذ السيامي إلا جمع المؤنث.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getVerb("write", "activeParticiple"))} اسم الفاعل والماضي.`,
       },
       table: buildParticipleTable("activeParticiple"),
     }),
@@ -43,7 +43,7 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "Before a guttural or rish", ar: "قبل حرف الحلق والريش" },
     build: () => ({
       body: {
-        en: "When the last radical is rish or a guttural (the letters he, heth and ʿe), the *e* of the participle becomes *a*. You will meet this change in every stem.\n\nThe long *ā* after the first radical still tells the participle from the perfect.",
+        en: "When the last radical is rish or a guttural (the letters he, heth and ʿe), the *e* of the participle becomes *a*. You will meet this change in other verb patterns too.\n\nThe long *ā* after the first radical still tells the participle from the perfect.",
         ar: "إذا كانت لام الفعل حرفًا حلقيًا (هاء أو حاء أو عينًا) أو راء، قُلب رباص اسم الفاعل فتاحًا. وهذا مطّرد في الأوزان كلها.\n\nويبقى الزقاف على الفاء فارقًا بين اسم الفاعل والماضي.",
       },
       table: buildVerbListTable(
@@ -74,8 +74,8 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "The present in one word", ar: "الحاضر في كلمة واحدة" },
     build: () => ({
       body: {
-        en: "The participle and its pronoun are spoken as one word, and are often written as one. The silent letters are then left out.\n\nThese endings resemble those of the perfect. The long *ā* after the first radical shows that the form is a present.",
-        ar: "يُنطق اسم الفاعل وضميره كلمة واحدة، وكثيرًا ما يُكتبان كذلك فتُحذف الحروف التي لا تُلفظ.\n\nوهذه النهايات تشبه لواحق الماضي، لكن الزقاف على فاء الفعل يدل على أن الصيغة للحاضر.",
+        en: "The participle and its pronoun are spoken as one word, and are often written as one. The silent letters are then left out, and so is the nun of the plural *-in*.\n\nThese endings resemble those of the perfect. The long *ā* after the first radical shows that the form is a present.",
+        ar: "يُنطق اسم الفاعل وضميره كلمة واحدة، وكثيرًا ما يُكتبان كذلك فتُحذف الحروف التي لا تُلفظ، ومعها نون الجمع.\n\nوهذه النهايات تشبه لواحق الماضي، لكن الزقاف على فاء الفعل يدل على أن الصيغة للحاضر.",
       },
       table: buildParadigmTable(listContractedRows("make")),
     }),
@@ -96,8 +96,8 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "The verb “to be”", ar: "فعل الكون" },
     build: () => ({
       body: {
-        en: prose`The verb ${getVerb("be")} means “was”, “became” or “happened”. It ends in a vowel, so its endings differ a little from those you know.\n\nAfter a participle, an adjective or another verb its first letter is silent: ${getAuxiliary("3ms")}, pronounced *wā*. That form builds the next two tenses.`,
-        ar: prose`الفعل ${getVerb("be")} معناه «كان» أو «صار» أو «حدث». وهو معتل الآخر، فتختلف لواحقه قليلًا عما عرفت.\n\nوإذا جاء بعد اسم فاعل أو صفة أو فعل لم تُلفظ هاؤه: ${getAuxiliary("3ms")}، ويُنطق *wā*. وبه يُركَّب الزمنان التاليان.`,
+        en: prose`The verb ${getVerb("be")} means “was”, “became” or “happened”. It ends in a vowel, so its endings differ a little from those you know.\n\nAfter a participle, a noun, an adjective or another verb, its first letter is usually silent: ${getAuxiliary("3ms")}, pronounced *wā*. That form builds the next two tenses.`,
+        ar: prose`الفعل ${getVerb("be")} معناه «كان» أو «صار» أو «حدث». وهو معتل الآخر، فتختلف لواحقه قليلًا عما عرفت.\n\nوإذا جاء بعد اسم فاعل أو اسم أو صفة أو فعل لم تُلفظ هاؤه غالبًا: ${getAuxiliary("3ms")}، ويُنطق *wā*. وبه يُركَّب الزمنان التاليان.`,
       },
       table: buildPersonTable(
         [

@@ -30,7 +30,7 @@ export const PEAL_IMPERFECT_CARDS: CardDefinition[] = [
     title: { en: "The imperfect: plural", ar: "المضارع مع الجمع" },
     build: () => ({
       body: {
-        en: "“They” has the prefix *ne-* and “you” has *te-*. Both add *-un* for men and *-ān* for women, and lose the stem vowel.\n\n“We” has *ne-* and no ending.",
+        en: "“They” has the prefix *ne-* and “you” has *te-*. Both add *-un* in the masculine and *-ān* in the feminine, and lose the stem vowel.\n\n“We” has *ne-* and no ending.",
         ar: "حرف المضارعة للغائبين والغائبات نون، وللمخاطَبين والمخاطَبات تاء. وتُزاد *-un* للمذكر و*-ān* للمؤنث، فتسقط حركة عين الفعل.\n\nوللمتكلمين نون بلا لاحقة، كما في «نكتب».",
       },
       table: buildTenseTable("write", "imperfect", PLURAL_VERB_PERSONS),
@@ -57,8 +57,8 @@ export const PEAL_IMPERFECT_CARDS: CardDefinition[] = [
     title: { en: "The stem vowel", ar: "حركة عين المضارع" },
     build: () => ({
       body: {
-        en: "Most verbs have *o* in the imperfect. Verbs with *e* in the perfect usually have *a*, as do most that end in heth, ʿe or rish.\n\nThe two strong verbs “make” and “buy” have *e*. Learn each verb’s imperfect together with its perfect.",
-        ar: "عين المضارع في أكثر الأفعال بالعصاص. وتكون بالفتاح غالبًا إذا كان الماضي بالرباص، أو كانت لام الفعل حرفًا حلقيًا أو راء، كما في «يفتَح» و«يسمَع».\n\nوهي بالرباص في فعلين سالمين: «صنع» و«اشترى». فاحفظ مضارع كل فعل مع ماضيه.",
+        en: "Most verbs have *o* in the imperfect, written with the sign for *u*. Verbs with *e* in the perfect usually have *a*, as do most that end in heth, ʿe or rish.\n\nA few, like “make” and “buy”, have *e*. Learn each verb’s imperfect together with its perfect.",
+        ar: "عين المضارع في أكثر الأفعال بالعصاص. وتكون بالفتاح غالبًا إذا كان الماضي بالرباص، أو كانت لام الفعل حرفًا حلقيًا أو راء، كما في «يفتَح» و«يسمَع».\n\nوهي بالرباص في أفعال قليلة، منها «صنع» و«اشترى». فاحفظ مضارع كل فعل مع ماضيه.",
       },
       table: buildVerbListTable(
         ["kill", "fear", "open", "hear", "make", "buy"],
@@ -71,7 +71,7 @@ export const PEAL_IMPERFECT_CARDS: CardDefinition[] = [
     title: { en: "More than a future", ar: "استعمالات المضارع" },
     build: () => ({
       body: {
-        en: prose`The imperfect also expresses a wish: ${getImperfect("write")} can be “let him write”. It is not the ordinary present, which uses the participle.\n\nAfter dalath it means “that he may write” or simply “to write”. Both verbs then show the person.`,
+        en: prose`The imperfect also expresses a wish: ${getImperfect("write")} can be “let him write”. It is not the ordinary present, which uses the participle.\n\nAfter dalath it means “that he may write” or simply “to write”. In “he wanted to write”, both verbs show the person.`,
         ar: prose`يفيد المضارع الطلب أيضًا، فقد تعني ${getImperfect("write")} «ليكتبْ». أما الحاضر فيُعبَّر عنه عادة باسم الفاعل لا بالمضارع.\n\nوإذا سبقته الدولث قابل «أنْ يكتب» أو «لكي يكتب».`,
       },
       table: buildParadigmTable(listImperfectSentenceRows(), EXAMPLE_HEADINGS),

@@ -39,7 +39,7 @@ export const PEAL_PERFECT_CARDS: CardDefinition[] = [
     title: { en: "Roots and the Peal", ar: "الجذر ووزن فْعَل" },
     build: () => ({
       body: {
-        en: prose`Most words grow from a root of three consonants, called radicals. The root *k-t-b* gives both ${getVerb("write")} “he wrote” and ${getNoun("book")} “book”.\n\nThe simplest verb pattern is the Peal. Its “he” form in the past is just the radicals and one vowel, so dictionaries list a verb under that form.`,
+        en: prose`Most words grow from a root of three consonants, called radicals. The root *k-t-b* gives both ${getVerb("write")} “he wrote” and ${getNoun("book")} “book”.\n\nThe simplest verb pattern is the Peal. Its “he” form in the past is just the radicals and one vowel, the stem vowel. Dictionaries list a verb under that form.`,
         ar: prose`تُبنى أكثر الكلمات على جذر من ثلاثة أحرف أصلية، هي فاء الفعل وعينه ولامه كما في العربية. فمن جذر واحد يأتي ${getVerb("write")} «كتب» والاسم ${getNoun("book")} «كتاب».\n\nأبسط الأوزان فْعَل، وهو الثلاثي المجرد، وفاؤه ساكنة بخلاف العربية. وبماضيه للغائب يرد الفعل في المعجم.`,
       },
       table: {
@@ -66,8 +66,8 @@ export const PEAL_PERFECT_CARDS: CardDefinition[] = [
     title: { en: "The vowel in “she” and “I”", ar: "الحركة مع «هي» و«أنا»" },
     build: () => ({
       body: {
-        en: prose`Only two endings begin with a vowel, *-at* and *-et*. Before them the stem changes from *ktab-* to *ketb-*.\n\nIn a text without vowels, ${removeVowels(getPerfect("write", "3fs"))} can be “she wrote”, “you wrote” or “I wrote”. The context decides.`,
-        ar: prose`لاحقتان فقط تبدآن بحركة، هما *-at* و*-et*. وقبلهما تسكن عين الفعل وتُحرَّك فاؤه بالرباص، فيصير *ktab-* إلى *ketb-*.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getPerfect("write", "3fs"))} ما تحتمله «كتبت» في العربية: كتبَتْ وكتبْتَ وكتبْتُ.`,
+        en: prose`Two endings begin with a vowel, *-at* and *-et*. Before them *ktab-* changes to *ketb-*.\n\nIn a text without vowels, ${removeVowels(getPerfect("write", "3fs"))} can be “she wrote”, “you wrote” or “I wrote”. The context decides.`,
+        ar: prose`لاحقتان تبدآن بحركة، هما *-at* و*-et*. وقبلهما تسكن عين الفعل وتُحرَّك فاؤه بالرباص، فيصير *ktab-* إلى *ketb-*.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getPerfect("write", "3fs"))} ثلاث قراءات، يفصل بينها السياق: كتبَتْ وكتبْتَ وكتبْتُ.`,
       },
       table: buildPersonTable(
         [getGloss(getVerb("write")), getGloss(getVerb("kill"))],
@@ -81,7 +81,7 @@ export const PEAL_PERFECT_CARDS: CardDefinition[] = [
     title: { en: "The perfect: plural", ar: "الماضي مع الجمع" },
     build: () => ({
       body: {
-        en: "“They” is written with a waw for men and a yudh for women. Both letters are silent, so these forms sound just like “he wrote”.\n\n“You” adds *-ton* or *-tēn*, and “we” adds *-n*. A mixed group takes the masculine.",
+        en: "“They” is written with a waw in the masculine and a yudh in the feminine. Both letters are silent, so these forms sound just like “he wrote”.\n\n“You” adds *-ton* or *-tēn*, and “we” adds *-n*. A mixed group takes the masculine.",
         ar: "تُزاد للغائبين واو وللغائبات يوذ، وكلتاهما تُكتب ولا تُلفظ، فتُنطق الصيغتان كصيغة الغائب المفرد.\n\nوللمخاطَبين *-ton*، وللمخاطَبات *-tēn*، وللمتكلمين *-n*. ويُغلَّب المذكر في الجمع المختلط.",
       },
       table: buildTenseTable("write", "perfect", PLURAL_VERB_PERSONS),

@@ -29,8 +29,8 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "What makes a verb weak", ar: "أنواع الفعل غير السالم" },
     build: () => ({
       body: {
-        en: "Alaph, waw, yudh and nun easily turn into vowels or disappear. A verb that loses a radical in this way is called weak, as is one whose last two radicals are the same.\n\nWeak verbs are not irregular: each class has its own rules, and the dictionary form shows the class.",
-        ar: "الأولف والواو واليوذ تُقلب مدًّا أو تسقط كحروف العلة في العربية، وتزيد السريانية عليها النون في أول الجذر. ويلحق بهذه الأفعال المضاعف.\n\nوليست هذه الأفعال شاذة: لكل نوع قواعده، وصيغة المعجم تدل على النوع.",
+        en: "Alaph, waw, yudh and nun easily turn into vowels or disappear. A verb that loses a radical in this way is called weak, as is one whose last two radicals are the same. All others are strong.\n\nFew weak verbs are irregular: each class has its own rules, and the dictionary form shows the class.",
+        ar: "الأولف والواو واليوذ تُقلب مدًّا أو تسقط كحروف العلة في العربية، وتزيد السريانية عليها النون في أول الجذر. ويلحق بهذه الأفعال المضاعف.\n\nوالشاذ من هذه الأفعال قليل: لكل نوع قواعده، وصيغة المعجم تدل على النوع.",
       },
       table: buildParadigmTable(listWeakClassRows(), WEAK_CLASS_HEADINGS),
     }),
@@ -40,8 +40,8 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "First-nun verbs", ar: "الفعل النوني الفاء" },
     build: () => ({
       body: {
-        en: prose`The perfect is regular. After a prefix the nun is absorbed by the second radical, which doubles, and most of these verbs drop it in the imperative too.\n\nSo the nun of ${getImperfect("goOut")} is the prefix, as ${getImperfect("goOut", "1cs")} “I will go out” shows.`,
-        ar: prose`الماضي قياسي. وبعد حرف المضارعة وميم المصدر تُدغم النون في عين الفعل فلا تُكتب، وتسقط في أمر أكثر هذه الأفعال.\n\nفنون ${getImperfect("goOut")} حرف مضارعة، بدليل ${getImperfect("goOut", "1cs")} «سأخرج».`,
+        en: prose`The perfect is regular. After a prefix the nun is nearly always absorbed by the second radical, which doubles, and most of these verbs drop it in the imperative too.\n\nSo the nun of ${getImperfect("goOut")} is the prefix, as ${getImperfect("goOut", "1cs")} “I will go out” shows.`,
+        ar: prose`الماضي قياسي. وبعد حرف المضارعة وميم المصدر تُدغم النون غالبًا في عين الفعل فلا تُكتب، وتسقط في أمر أكثر هذه الأفعال.\n\nفنون ${getImperfect("goOut")} حرف مضارعة، بدليل ${getImperfect("goOut", "1cs")} «سأخرج».`,
       },
       table: buildKeyFormTable(["goOut", "take"]),
     }),
@@ -51,8 +51,8 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "First-alaph verbs", ar: "الفعل المهموز الفاء" },
     build: () => ({
       body: {
-        en: prose`An initial alaph needs a vowel, so the perfect begins with *ʾe-*. After a prefix the alaph merges into a long vowel, written with the sign for *e* in verbs like “eat” and the sign for *i* in verbs like “say”.\n\nThe “I” form has only one alaph: ${getImperfect("eat", "1cs")}.`,
-        ar: prose`لا تسكن الأولف في أول الكلمة، فتُحرَّك في الماضي بالرباص. وبعد حرف المضارعة تصير مدًّا لحركته، وهي الرباص في باب «أكل» والحباص في باب «قال».\n\nوتُكتب للمتكلم أولف واحدة، كما في «آكل»: ${getImperfect("eat", "1cs")}.`,
+        en: prose`An initial alaph needs a vowel, so the perfect begins with *ʾe-*. After a prefix the alaph merges into a long vowel, written with the sign for *e* if the stem vowel is *o*, and with the sign for *i* if it is *a*.\n\nThe “I” form has only one alaph: ${getImperfect("eat", "1cs")}.`,
+        ar: prose`لا تسكن الأولف في أول الكلمة، فتُحرَّك في الماضي بالرباص. وبعد حرف المضارعة تصير مدًّا لحركته، وهي الرباص إن كانت عين المضارع بالعصاص، والحباص إن كانت بالفتاح.\n\nوتُكتب للمتكلم أولف واحدة، كما في «آكل»: ${getImperfect("eat", "1cs")}.`,
       },
       table: buildKeyFormTable(["eat", "say"]),
     }),
@@ -95,8 +95,8 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "Third-weak verbs: perfect", ar: "ماضي الفعل الناقص" },
     build: () => ({
       body: {
-        en: prose`In this large class the last radical was a yudh, which merges with the endings. The waw of “they” is pronounced here.\n\nA few verbs end in *-i*, like ${getVerb("rejoice")} “he rejoiced”, with ${getPerfect("rejoice", "3fs")} for “she” and ${getPerfect("rejoice", "3mp")} for “they”.`,
-        ar: prose`لام الناقص في الأصل يوذ تمتزج باللواحق، كما في «بنى، بنَيْتَ، بنَوْا». وواو الجماعة تُلفظ هنا.\n\nوقليل من هذه الأفعال آخره حباص، مثل ${getVerb("rejoice")} «فرح»، وللغائبة ${getPerfect("rejoice", "3fs")}، وللغائبين ${getPerfect("rejoice", "3mp")}.`,
+        en: prose`In this large class the last radical behaves as a yudh, which merges with the endings. The waw of “they” is pronounced here.\n\nA few verbs end in *-i*, like ${getVerb("rejoice")} “he rejoiced”, with ${getPerfect("rejoice", "3fs")} for “she” and ${getPerfect("rejoice", "3mp")} for “they”.`,
+        ar: prose`لام الناقص يوذ تمتزج باللواحق، كما في «بنى، بنَيْتَ، بنَوْا». وواو الجماعة تُلفظ هنا.\n\nوقليل من هذه الأفعال آخره حباص، مثل ${getVerb("rejoice")} «فرح»، وللغائبة ${getPerfect("rejoice", "3fs")}، وللغائبين ${getPerfect("rejoice", "3mp")}.`,
       },
       table: buildTenseTable("see", "perfect"),
     }),
@@ -106,8 +106,8 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "Third-weak verbs: imperfect", ar: "مضارع الفعل الناقص" },
     build: () => ({
       body: {
-        en: prose`The prefixes are regular, and the form ends in *-ē*. That vowel gives way to *-un*, and the yudh of the root returns before *-ān*.\n\nThe imperative is ${getVerb("see", "imperative")} and the infinitive is ${getVerb("see", "infinitive")}.`,
-        ar: prose`حروف المضارعة قياسية، وآخر الفعل *-ē*. وتسقط هذه الحركة قبل *-un*، وتعود يوذ الجذر قبل *-ān*.\n\nالأمر ${getVerb("see", "imperative")}، والمصدر ${getVerb("see", "infinitive")}.`,
+        en: prose`The prefixes are regular, and the form ends in *-ē*. That vowel merges with *-un* into *-on*, which is written the same way, and the yudh of the root returns before *-ān*.\n\nThe imperative is ${getVerb("see", "imperative")} and the infinitive is ${getVerb("see", "infinitive")}.`,
+        ar: prose`حروف المضارعة قياسية، وآخر الفعل *-ē*. وتمتزج هذه الحركة باللاحقة *-un* فتصير *-on* والرسم واحد، وتعود يوذ الجذر قبل *-ān*.\n\nالأمر ${getVerb("see", "imperative")}، والمصدر ${getVerb("see", "infinitive")}.`,
       },
       table: buildTenseTable("see", "imperfect"),
     }),
@@ -138,7 +138,7 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     },
     build: () => ({
       body: {
-        en: prose`In the Aphel a first nun is absorbed, a first yudh usually becomes waw, and a hollow verb has *i*.\n\nOutside the Peal, every third-weak perfect ends in *-i*, like the Pael ${getVerb("pray")} “he prayed”.`,
+        en: prose`In the Aphel a first nun is absorbed, a first yudh usually becomes waw, and a hollow verb has *i*.\n\nOutside the Peal, the “he” form of a third-weak perfect always ends in *-i*, like the Pael ${getVerb("pray")} “he prayed”.`,
         ar: prose`في وزن أَفْعِل تُدغم نون النوني، وتُقلب يوذ المثال واوًا غالبًا، ويأتي الأجوف بالحباص.\n\nوماضي الناقص في الأوزان المزيدة كلها آخره حباص، مثل ${getVerb("pray")} «صلّى» من وزن فَعِّل.`,
       },
       table: buildDerivationTable(
@@ -158,7 +158,7 @@ export const WEAK_VERB_CARDS: CardDefinition[] = [
     title: { en: "Four irregular verbs", ar: "أربعة أفعال شاذة" },
     build: () => ({
       body: {
-        en: prose`Learn these by heart. The verbs ${getVerb("go")} “go” and ${getVerb("come")} “come” drop their alaph in the imperative, and the lamadh of “go” is silent in forms like ${getPerfect("go", "3fs")} “she went”.\n\nThe verb ${getVerb("give")} “give” takes its imperfect from another root, and ${getVerb("goUp")} “go up” loses its lamadh.`,
+        en: prose`Learn these by heart. The verbs ${getVerb("go")} “go” and ${getVerb("come")} “come” drop their alaph in the imperative, and the lamadh of “go” is silent in forms like ${getPerfect("go", "3fs")} “she went”.\n\nThe verb ${getVerb("give")} “give” takes its imperfect from another root, and ${getVerb("goUp")} “go up” loses its lamadh in both forms below.`,
         ar: prose`هذه أفعال تُحفظ. تسقط الأولف في أمر ${getVerb("go")} «ذهب» وأمر ${getVerb("come")} «أتى»، ولا تُلفظ اللومذ في مثل ${getPerfect("go", "3fs")} «ذهبَتْ».\n\nومضارع ${getVerb("give")} «وهب، أعطى» من جذر آخر، وتسقط لومذ ${getVerb("goUp")} «صعد» في المضارع والأمر.`,
       },
       table: buildVerbListTable(

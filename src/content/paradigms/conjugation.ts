@@ -82,10 +82,10 @@ export const THIRD_WEAK_ENDINGS: Record<Conjugation["tense"], Endings> = {
     "2mp": "-ayton",
     "1cp": "-ayn",
   },
-  imperfect: { "3mp": "-un", "2mp": "-un" },
+  imperfect: { "3mp": "-on", "2mp": "-on" },
 };
 
-const INITIAL_VOWEL_PATTERN = /^-[aāeēiu]/;
+const INITIAL_VOWEL_PATTERN = /^-[aāeēiou]/;
 
 function explainPerfectEnding(
   person: PersonKey,

@@ -4,7 +4,13 @@ import type { LocalizedText } from "@/lib/locale";
 import type { Tense, VerbStem } from "@/lib/morphology/parse";
 import { HEADINGS } from "./headings";
 import { localizeParse } from "./verb-tables";
-import { getGloss, getVerb, inflectCourseVerb, type VerbKey } from "./verbs";
+import {
+  getGloss,
+  getImperfect,
+  getVerb,
+  inflectCourseVerb,
+  type VerbKey,
+} from "./verbs";
 
 export const PARSE_HEADINGS: LocalizedText[] = [
   HEADINGS.form,
@@ -56,7 +62,7 @@ const DERIVED_TENSE_RULES: Record<Tense, LocalizedText> = {
     ar: "والميم في أوله مع اللاحقة *-u* علامة المصدر الميمي.",
   },
   activeParticiple: {
-    en: "The prefix *m-* on the base of the imperfect makes this participle.",
+    en: "This participle is the imperfect with *m-* in place of the personal prefix.",
     ar: "واسم الفاعل كالمضارع، بميم مكان حرف المضارعة.",
   },
   passiveParticiple: {
@@ -113,8 +119,12 @@ export function listCitationRows(
         const { stem } = cell.form.parse;
         const meaning = localizeParse({ stem, tense });
         const gloss = getGloss(cell.form);
+        // In the Aphel and the Eth- stems, the imperfect 1cs equals the perfect 3ms.
+        const otherPersons =
+          tense === "imperfect" ? [getImperfect(verb, "1cs")] : [];
         return {
-          ...cell,
+          form: cell.form,
+          variants: [...cell.variants, ...otherPersons],
           meaning,
           rule: explainCitationForm(tense, stem),
           note: {

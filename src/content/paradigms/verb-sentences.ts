@@ -8,25 +8,57 @@ import { PERSON_WORDS } from "./persons";
 import { getPerfect, getVerb } from "./verbs";
 import { getNoun, getPlural } from "./words";
 
-function createSubjectRow(
-  person: PersonKey,
-  getSubject: () => WordForm,
-  meaning: LocalizedText
-): RowDefinition {
+/** The perfect of "hear" with a noun as its subject. */
+export interface SubjectSentence {
+  getSubject: () => WordForm;
+  meaning: LocalizedText;
+  person: PersonKey;
+}
+
+export const SUBJECT_SENTENCES: SubjectSentence[] = [
+  {
+    person: "3ms",
+    getSubject: () => getNoun("king"),
+    meaning: { en: "the king heard", ar: "سمع الملك" },
+  },
+  {
+    person: "3fs",
+    getSubject: () => getNoun("woman"),
+    meaning: { en: "the woman heard", ar: "سمعت المرأة" },
+  },
+  {
+    person: "3mp",
+    getSubject: () => getPlural("king"),
+    meaning: { en: "the kings heard", ar: "سمع الملوك" },
+  },
+  {
+    person: "3fp",
+    getSubject: () => getPlural("woman"),
+    meaning: { en: "the women heard", ar: "سمعت النساء" },
+  },
+];
+
+export function explainAgreement({
+  person,
+  getSubject,
+}: SubjectSentence): CourseText {
+  const verb = getPerfect("hear", person);
+  const pronoun = PERSON_WORDS[person].subject;
+  return {
+    en: prose`The verb agrees with its subject, so ${getSubject()} takes the “${pronoun}” form, ${verb}.`,
+    ar: prose`الفعل يطابق فاعله، فمع ${getSubject()} تأتي صيغة «${pronoun}»: ${verb}.`,
+  };
+}
+
+function createSubjectRow(sentence: SubjectSentence): RowDefinition {
+  const { person, getSubject, meaning } = sentence;
   return {
     key: person,
-    build: () => {
-      const verb = getPerfect("hear", person);
-      const pronoun = PERSON_WORDS[person].subject;
-      return {
-        form: joinWords(verb, getSubject()),
-        meaning,
-        rule: {
-          en: prose`The verb agrees with its subject, so ${getSubject()} takes the “${pronoun}” form, ${verb}.`,
-          ar: prose`الفعل يطابق فاعله، فمع ${getSubject()} تأتي صيغة «${pronoun}»: ${verb}.`,
-        },
-      };
-    },
+    build: () => ({
+      form: joinWords(getPerfect("hear", person), getSubject()),
+      meaning,
+      rule: explainAgreement(sentence),
+    }),
   };
 }
 
@@ -52,24 +84,7 @@ function createNegativeRow(
 }
 
 export function listSubjectRows(): RowDefinition[] {
-  return [
-    createSubjectRow("3ms", () => getNoun("king"), {
-      en: "the king heard",
-      ar: "سمع الملك",
-    }),
-    createSubjectRow("3fs", () => getNoun("woman"), {
-      en: "the woman heard",
-      ar: "سمعت المرأة",
-    }),
-    createSubjectRow("3mp", () => getPlural("king"), {
-      en: "the kings heard",
-      ar: "سمع الملوك",
-    }),
-    createSubjectRow("3fp", () => getPlural("woman"), {
-      en: "the women heard",
-      ar: "سمعت النساء",
-    }),
-  ];
+  return SUBJECT_SENTENCES.map(createSubjectRow);
 }
 
 export function listNegativeRows(): RowDefinition[] {

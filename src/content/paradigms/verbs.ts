@@ -165,6 +165,7 @@ const GLOSSED_VERBS = {
   beHeard: { lemma: "ܫܡܰܥ", stem: "ethpeel" },
   beLeft: { lemma: "ܫܒܰܩ", stem: "ethpeel" },
   beLifted: { lemma: "ܪܳܡ", stem: "ettaphal" },
+  bePlanted: { lemma: "ܢܨܰܒ", stem: "ethpeel" },
   beReceived: { lemma: "ܩܒܰܠ", stem: "ethpaal" },
   beSent: { lemma: "ܫܰܕܰܪ", stem: "ethpaal" },
   beSold: { lemma: "ܙܒܰܢ", stem: "ethpaal" },

@@ -131,8 +131,8 @@ function buildPairQuestion(pair: StemPair): QuestionContent {
   return {
     cardId: "meaning",
     instruction: {
-      en: `Which stem is the passive of the ${active.en}?`,
-      ar: `أيّ وزن هو مجهول وزن ${active.ar}؟`,
+      en: `Which stem is formed from the ${active.en} as its passive?`,
+      ar: `أيّ وزن يُصاغ من ${active.ar} ليكون مجهوله؟`,
     },
     answer: createStemOption(pair, "passive"),
     distractors: [

@@ -24,7 +24,7 @@ const BE_CONJUGATION: Conjugation = {
   cardId: "to-be",
   endings: THIRD_WEAK_ENDINGS.perfect,
   rule: {
-    en: "As a full verb, “to be” sounds its first letter.",
+    en: "The first letter is pronounced when “to be” stands on its own.",
     ar: "وتُلفظ هاء فعل الكون إذا لم يكن فعلًا مساعدًا.",
   },
 };

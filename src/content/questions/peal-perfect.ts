@@ -1,4 +1,4 @@
-import { translateClause } from "@/content/paradigms/clauses";
+import { createClauseRow, translateClause } from "@/content/paradigms/clauses";
 import {
   type Conjugation,
   SINGULAR_VERB_PERSONS,
@@ -7,8 +7,10 @@ import {
 import { HEADINGS } from "@/content/paradigms/headings";
 import { PERSON_WORDS } from "@/content/paradigms/persons";
 import {
+  explainAgreement,
   listNegativeRows,
-  listSubjectRows,
+  SUBJECT_SENTENCES,
+  type SubjectSentence,
 } from "@/content/paradigms/verb-sentences";
 import { getPerfect, getVerb } from "@/content/paradigms/verbs";
 import {
@@ -22,6 +24,8 @@ import type {
   QuestionDefinition,
 } from "@/lib/course/definitions";
 import {
+  buildOptions,
+  buildParadigmTable,
   listParadigmQuestions,
   type RowDefinition,
 } from "@/lib/course/paradigm";
@@ -41,6 +45,9 @@ const ATTESTED_PERSONS: PersonKey[] = [
   "2mp",
   "1cp",
 ];
+
+/** The 1cs is the third distractor where the 3ms and the 3fp exclude each other. */
+const AGREEMENT_PERSONS: PersonKey[] = ["3ms", "3fs", "1cs", "3mp", "3fp"];
 
 const PEAL_PERFECT = {
   tense: "perfect",
@@ -125,6 +132,25 @@ function createEndingRow(person: PersonKey): RowDefinition {
   };
 }
 
+/** The options are verbs alone, because a noun among them would identify the answer. */
+function buildAgreementQuestion(sentence: SubjectSentence): QuestionContent {
+  const rows = AGREEMENT_PERSONS.map((person) =>
+    createClauseRow("hear", { tense: "perfect", person }, () =>
+      explainAgreement(sentence)
+    )
+  );
+  return {
+    cardId: "usage",
+    subject: sentence.getSubject(),
+    instruction: {
+      en: "Which form of “heard” goes with this subject?",
+      ar: "أيّ صيغة من «سمع» تطابق هذا الفاعل؟",
+    },
+    ...buildOptions(rows, `perfect-${sentence.person}`, "form"),
+    table: buildParadigmTable(rows),
+  };
+}
+
 function buildDictionaryFormQuestion(): QuestionContent {
   return {
     cardId: "root",
@@ -203,7 +229,10 @@ export function listPealPerfectQuestions(): QuestionDefinition[] {
         ar: prose`أيّ لاحقة من لواحق الماضي علامة «${pronoun}»؟`,
       }),
     }),
-    ...listPhraseQuestions("usage", listSubjectRows(), "subject"),
+    ...SUBJECT_SENTENCES.map((sentence) => ({
+      key: `agreement/${sentence.person}`,
+      build: () => buildAgreementQuestion(sentence),
+    })),
     ...listPhraseQuestions("usage", listNegativeRows(), "negative"),
     ...LOOKUP_EXERCISES.map(createLookupQuestion),
     { key: "rule/dictionary-form", build: buildDictionaryFormQuestion },

@@ -77,6 +77,20 @@ function describeOtherVerb(form: WordForm): CourseText {
   };
 }
 
+/** Names the meaning of a derived stem, which differs from that of its dictionary form. */
+function describeAnswer(subject: WordForm, answer: WordForm): CourseText {
+  if (subject.parse.stem === "peal") {
+    return {
+      en: prose`This is a form of ${answer} “${getGloss(answer)}”.`,
+      ar: prose`هذه صيغة من الفعل ${answer} «${getGloss(answer)}».`,
+    };
+  }
+  return {
+    en: prose`This form of “${getGloss(subject)}” is listed under ${answer} “${getGloss(answer)}”.`,
+    ar: prose`هذه صيغة من «${getGloss(subject)}»، وموضعها في المعجم تحت ${answer} «${getGloss(answer)}».`,
+  };
+}
+
 function buildLookupQuestion({
   verb,
   tense,
@@ -98,13 +112,7 @@ function buildLookupQuestion({
     distractors: distractorLemmas
       .map(getDictionaryForm)
       .map((form) => ({ text: form, note: describeOtherVerb(form) })),
-    explanation: joinWords(
-      {
-        en: prose`This is a form of ${answer} “${getGloss(answer)}”.`,
-        ar: prose`هذه صيغة من الفعل ${answer} «${getGloss(answer)}».`,
-      },
-      rule
-    ),
+    explanation: joinWords(describeAnswer(subject, answer), rule),
   };
 }
 

@@ -80,8 +80,8 @@ const THIRD_WEAK_IMPERFECT = {
   cardId: "third-weak-imperfect",
   tense: "imperfect",
   rule: {
-    en: "A third-weak imperfect ends in *-ē*, which gives way to *-un* in the masculine plural.",
-    ar: "ومضارع الناقص ينتهي بالحركة *-ē*، وتحل محلها *-un* في جمع المذكر.",
+    en: "A third-weak imperfect ends in *-ē*, which gives way to *-on* in the masculine plural.",
+    ar: "ومضارع الناقص ينتهي بالحركة *-ē*، وتحل محلها *-on* في جمع المذكر.",
   },
 } as const;
 
@@ -254,7 +254,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
     verb: "go",
     rules: {
       perfect: {
-        en: "The lamadh of “go” is pronounced, except in the “she” and “I” forms.",
+        en: "In this tense the lamadh of “go” is silent only for “she” and “I”.",
         ar: "وتُلفظ لومذ هذا الفعل في الماضي إلا مع «هي» و«أنا».",
       },
       imperfect: FIRST_ALAPH.rule,
@@ -282,7 +282,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
     verb: "give",
     rules: {
       perfect: {
-        en: "The middle letter of “give” is silent, except in the “she” and “I” forms.",
+        en: "In this tense the middle letter of “give” is pronounced only for “she” and “I”.",
         ar: "ولا تُلفظ هاء هذا الفعل في الماضي إلا مع «هي» و«أنا».",
       },
       imperfect: {
@@ -301,7 +301,7 @@ function listIrregularQuestions({
   const rows = IRREGULAR_CLAUSES.map((clause) =>
     createClauseRow(verb, clause, () => ({
       en: prose`This is the ${localizeParse(clause)}. ${rules[clause.tense]}`,
-      ar: prose`هذا ${localizeParse({ tense: clause.tense })} ${localizeParse({ person: clause.person })}. ${rules[clause.tense]}`,
+      ar: prose`هذه صيغة ${localizeParse({ tense: clause.tense })} ${localizeParse({ person: clause.person })}. ${rules[clause.tense]}`,
     }))
   );
   return listParadigmQuestions({ key: verb, cardId: "irregular", rows });

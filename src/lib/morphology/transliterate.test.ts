@@ -98,6 +98,7 @@ describe("transliterateForm", () => {
     ["(h)u", "ܗܽܘ", "pronoun", { enclitic: "3ms" }],
     ["ḥdaʿesrē", "ܚܕܰܥܣܰܪ", "numeral", { gender: "feminine" }],
     ["w-a(y)k", "ܐܰܝܟ", "preposition", { proclitics: ["waw"] }],
+    ["mā(ʾ)", "ܡܳܐܐ", "numeral", {}],
     ["kol", "ܟܽܠ", "particle", {}],
     ["kolleh", "ܟܽܠ", "particle", { suffix: "3ms" }],
   ])("writes the function word %s", (expected, lemma, partOfSpeech, parse) => {

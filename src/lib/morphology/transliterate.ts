@@ -58,6 +58,19 @@ function isUnpronounced(letters: MarkedLetter[], index: number): boolean {
   );
 }
 
+/** A radical alaph passes its vowel to a vowelless consonant before it: š(ʾ)el. */
+function isElidedRadical(
+  letters: MarkedLetter[],
+  index: number,
+  { entry }: WordForm
+): boolean {
+  return (
+    entry.partOfSpeech === "verb" &&
+    letters[index]?.letter === "ܐ" &&
+    letters[index - 1]?.vowel === null
+  );
+}
+
 function transliterateLetters(letters: MarkedLetter[], form: WordForm): string {
   let text = "";
   let previousVowel = "";
@@ -69,7 +82,11 @@ function transliterateLetters(letters: MarkedLetter[], form: WordForm): string {
     const spellsInitialI = index === 0 && consonant === "y" && vowel === "i";
     if (spellsPreviousVowel || spellsInitialI) {
       text += vowel;
-    } else if (current.hasLineaOccultans || isUnpronounced(letters, index)) {
+    } else if (
+      current.hasLineaOccultans ||
+      isUnpronounced(letters, index) ||
+      isElidedRadical(letters, index, form)
+    ) {
       text += `(${consonant})${vowel}`;
     } else {
       text += consonant.repeat(isDoubled(letters, index, form) ? 2 : 1) + vowel;
@@ -86,8 +103,10 @@ function transliterateWord(
   procliticCount: number,
   form: WordForm
 ): string {
+  // In mā "hundred" both alaphs are silent, so the vowel is read where it is written.
+  const isNumeral = form.entry.partOfSpeech === "numeral";
   const { proclitics, host } = detachProclitics(
-    word.replace(SHIFTED_VOWEL_PATTERN, "ܐ$1ܐ"),
+    isNumeral ? word : word.replace(SHIFTED_VOWEL_PATTERN, "ܐ$1ܐ"),
     procliticCount
   );
   const regularText = transliterateLetters(host, form);

@@ -22,6 +22,18 @@ describe("formatEnglishClause", () => {
     expect(formatEnglishClause({ base: "kill" }, clause)).toBe("he killed her");
   });
 
+  it("puts the addressee of a command before its object", () => {
+    const clause: Clause = {
+      tense: "imperative",
+      person: "2ms",
+      object: "3fs",
+    };
+
+    expect(formatEnglishClause({ base: "leave" }, clause)).toBe(
+      "leave (m. sg.) her!"
+    );
+  });
+
   it("makes a passive agree with its subject", () => {
     const clause: Clause = { tense: "perfect", person: "1cp" };
 

@@ -35,9 +35,12 @@ function conjugateVerb(verb: EnglishVerb, { person, tense }: Clause): string {
 export function formatEnglishClause(verb: EnglishVerb, clause: Clause): string {
   const subject = PERSON_WORDS[clause.person].subject.en;
   const object = clause.object ? ` ${PERSON_WORDS[clause.object].object}` : "";
-  const predicate = conjugateVerb(verb, clause) + object;
+  const verbForm = conjugateVerb(verb, clause);
   if (clause.tense === "imperative" || clause.tense === "prohibition") {
-    return subject.replace("you", `${predicate}!`);
+    // After an object, the addressee's gender would read as the object's.
+    return object
+      ? `${subject.replace("you", verbForm)}${object}!`
+      : subject.replace("you", `${verbForm}!`);
   }
-  return `${subject} ${predicate}`;
+  return `${subject} ${verbForm}${object}`;
 }

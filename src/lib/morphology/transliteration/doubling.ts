@@ -113,6 +113,18 @@ function compensatesLostRadical(
   );
 }
 
+/** Before an ending, the active participle writes its two equal radicals as one: ʿāllā. */
+function isRepeatedRadicalOfParticiple(
+  letters: MarkedLetter[],
+  index: number,
+  root: string
+): boolean {
+  return (
+    index === letters.findIndex(({ letter }) => letter === root[1]) &&
+    Boolean(letters[index]?.vowel)
+  );
+}
+
 function isDoubledInVerb(
   letters: MarkedLetter[],
   index: number,
@@ -131,11 +143,12 @@ function isDoubledInVerb(
   if (hasPrefix) {
     return index === 1 && compensatesLostRadical(letters, entry);
   }
-  return (
-    stem === "peal" &&
-    getVerbClass(entry) === "geminate" &&
-    closesShortSyllable(letters, index)
-  );
+  if (stem !== "peal" || getVerbClass(entry) !== "geminate") {
+    return false;
+  }
+  return tense === "activeParticiple"
+    ? isRepeatedRadicalOfParticiple(letters, index, entry.root)
+    : closesShortSyllable(letters, index);
 }
 
 /** A taw absorbs the silent nun before it, also where the contracted enclitic drops that nun. */

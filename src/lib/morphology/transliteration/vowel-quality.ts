@@ -13,7 +13,7 @@ function findVowelIndex(text: string, vowel: Vowel): number {
   return splitMarkedLetters(text).findIndex((item) => item.vowel === vowel);
 }
 
-/** The endings -hon, -kon and -ton, and the plural pronouns. The verbal ending -un keeps u. */
+/** The endings -hon, -kon and -ton, and the plural pronouns. The ending -un of a strong verb keeps u. */
 function isPronominalO(
   letters: MarkedLetter[],
   index: number,
@@ -56,7 +56,10 @@ function isO(letters: MarkedLetter[], index: number, form: WordForm): boolean {
     return true;
   }
   if (entry.partOfSpeech === "verb") {
-    return isThemeVowel(letters, index, entry, parse);
+    // The last radical contracts with the ending -un: neḥzon.
+    const isThirdWeakImperfect =
+      parse.tense === "imperfect" && entry.root.endsWith("ܝ");
+    return isThirdWeakImperfect || isThemeVowel(letters, index, entry, parse);
   }
   // Only o is written without waw (kol), and it is what aw contracts to (yom).
   const lemmaLetters = splitMarkedLetters(entry.lemma);
