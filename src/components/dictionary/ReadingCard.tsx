@@ -95,7 +95,7 @@ export function ReadingCard({
           <Icon color="muted-foreground" name="chevron-forward" size={18} />
         </View>
       </Touchable>
-      <View className="flex-row flex-wrap px-[11px]">
+      <View className="flex-row flex-wrap ps-[11px] pe-1">
         {labels.map((label, labelIndex) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a proclitic can occur twice, so only its index identifies it.
           <ParsePill key={labelIndex} label={label} onOpenCard={onOpenCard} />
