@@ -44,6 +44,16 @@ test("replaces a word selected in the text area", async ({ page }) => {
   await expect(getInput(page)).toHaveValue("ܐܒܐ ܛܒܐ");
 });
 
+test("shows the pressed key's glyph in the preview", async ({ page }) => {
+  await getKey(page, "ܡ").hover();
+
+  await page.mouse.down();
+
+  await expect(page.getByTestId("press-preview").getByText("ܡ")).toBeInViewport(
+    { ratio: 0.5 }
+  );
+});
+
 test("types overlapping touches in order", async ({ page, context }) => {
   const session = await context.newCDPSession(page);
   const alaph = await getTouchPoint(page, "ܐ", 1);

@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { DraftToolbar } from "@/components/keyboard/DraftToolbar";
 import { LayoutSwitch } from "@/components/keyboard/LayoutSwitch";
 import { SyriacKeyboard } from "@/components/keyboard/SyriacKeyboard";
@@ -10,20 +10,19 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { SyriacInput } from "@/components/syriac/SyriacInput";
 import { Card } from "@/components/ui/card";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { useSyriacEditor } from "@/hooks/use-syriac-editor";
 import { getSelectionOrText } from "@/lib/editor/editor-state";
 import { MAX_DRAFT_LENGTH } from "@/lib/schemas/draft";
 import type { TabParamList } from "@/navigation/routes";
 import { activeLayoutIdAtom, draftTextAtom } from "@/store/draft";
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 export function KeyboardScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, "Keyboard">): ReactNode {
   const { t } = useLingui();
   const [layoutId, setLayoutId] = useAtom(activeLayoutIdAtom);
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const editor = useSyriacEditor(draftTextAtom, MAX_DRAFT_LENGTH);
 
   function lookUpText(): void {
@@ -40,7 +39,7 @@ export function KeyboardScreen({
           <SyriacInput
             className="flex-1"
             editor={editor}
-            fontSize={isWindowShort ? 28 : 34}
+            fontSize={isShortScreen ? 28 : 34}
             isActive
             label={t`Syriac text`}
             limitMessage={t`That doesn't fit. Your text can hold up to 100,000 characters.`}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 import { playTapHaptic } from "@/services/haptics";
 import {
   createTouchScreen,
@@ -24,6 +25,13 @@ function playTouchSequence(sequence) {
       touchScreen.endTouch(touches[keyLetter]);
     }
   }
+}
+
+function getPreviewOpacity() {
+  const preview = screen.getByTestId("press-preview", {
+    includeHiddenElements: true,
+  });
+  return getAnimatedStyle(preview).opacity;
 }
 
 describe("on an empty draft", () => {
@@ -83,13 +91,15 @@ describe("on an empty draft", () => {
     expect(getDraftText()).toBe(expectedText);
   });
 
-  it("previews a key only while it is pressed", () => {
+  it("previews a key only while it is pressed", async () => {
     const touch = touchScreen.startTouch(getKey("beth"));
-    expect(screen.getByTestId("press-preview")).toHaveTextContent(/ܒ/);
+    await advanceTime(50);
+    expect(getPreviewOpacity()).toBe(1);
 
     touchScreen.endTouch(touch);
+    await advanceTime(50);
 
-    expect(screen.queryByTestId("press-preview")).not.toBeOnTheScreen();
+    expect(getPreviewOpacity()).toBe(0);
   });
 
   it("plays one haptic per key", async () => {

@@ -1,88 +1,86 @@
-import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
-import { View } from "react-native";
+import {
+  memo,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useState,
+} from "react";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import type { PressDisplay } from "@/hooks/use-keyboard-controller";
+import { useThemeColor } from "@/hooks/use-theme-color";
 import { CAP_INSET, getCapSize } from "@/lib/keyboard/geometry";
-import { type AlternateMenu, getPreviewFrame } from "@/lib/keyboard/popups";
-import type { KeyPress } from "@/lib/keyboard/touch-tracker";
+import {
+  type AlternateMenu,
+  findPreviewPosition,
+  getPreviewSize,
+  type PreviewPosition,
+} from "@/lib/keyboard/popups";
+import type { Frame, KeyboardLayout, Size } from "@/lib/keyboard/types";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
-import { KeyGlyph } from "./KeyGlyph";
+import { AlternateOptions } from "./AlternateOptions";
+import { KeyPreview } from "./KeyPreview";
 
-const POPUP_CLASS_NAME =
-  "pointer-events-none absolute flex-row rounded-button bg-key-popup shadow-[0_2px_12px_rgba(13,17,38,0.35)]";
+const SHADE_OPACITY = 0.2;
+const SHADE_STYLE = {
+  position: "absolute",
+  pointerEvents: "none",
+  marginLeft: CAP_INSET.x,
+  marginTop: CAP_INSET.y,
+  borderRadius: 7,
+} as const;
 
-interface AlternateOptionsProps {
-  menu: AlternateMenu;
-  scriptStyle: ScriptStyle;
-}
-
-function AlternateOptions({
-  menu: { characters, frame, selectedIndex },
-  scriptStyle,
-}: AlternateOptionsProps): ReactNode {
-  const size = { width: frame.width / characters.length, height: frame.height };
-
-  return (
-    <View className={POPUP_CLASS_NAME} style={frame} testID="alternate-menu">
-      {characters.map((character, index) => (
-        <View
-          className={index === selectedIndex ? "rounded-button bg-primary" : ""}
-          key={character}
-          style={size}
-        >
-          <KeyGlyph
-            capSize={size}
-            character={character}
-            scriptStyle={scriptStyle}
-            tone={index === selectedIndex ? "onPrimary" : "default"}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-interface PressOverlayProps {
-  keyboardWidth: number;
+interface PressOverlayProps extends Size {
+  layout: KeyboardLayout;
+  pageIndex: number;
   ref: Ref<PressDisplay>;
   scriptStyle: ScriptStyle;
 }
 
-/** Draws the current press above the keys, so that a press re-renders none of them. */
-export function PressOverlay({
-  keyboardWidth,
+/** Draws the current press above the keys: a preview, a shade where there is no glyph, or the alternates. */
+export const PressOverlay = memo(function PressOverlay({
+  layout,
+  pageIndex,
   scriptStyle,
   ref,
+  ...keyboardSize
 }: PressOverlayProps): ReactNode {
-  const [press, showPress] = useState<KeyPress | null>(null);
-  useImperativeHandle(ref, () => ({ showPress }), []);
+  const [menu, setMenu] = useState<AlternateMenu>();
+  const previewPosition = useSharedValue<PreviewPosition | null>(null);
+  const shadeFrame = useSharedValue<Frame | null>(null);
+  const backgroundColor = useThemeColor("foreground");
+  const shadeStyle = useAnimatedStyle(() => ({
+    ...shadeFrame.get(),
+    opacity: shadeFrame.get() ? SHADE_OPACITY : 0,
+  }));
 
-  if (!press) {
-    return null;
-  }
-  const { key, menu } = press;
-  if (menu) {
-    return <AlternateOptions menu={menu} scriptStyle={scriptStyle} />;
-  }
-  if (key.kind !== "character" || key.definition.label === "") {
-    return (
-      <View
-        className="pointer-events-none absolute rounded-[7px] bg-foreground opacity-20"
-        style={{
-          ...getCapSize(key.frame),
-          left: key.frame.left + CAP_INSET.x,
-          top: key.frame.top + CAP_INSET.y,
-        }}
-      />
-    );
-  }
-  const frame = getPreviewFrame(key.frame, keyboardWidth);
+  useImperativeHandle(ref, () => ({
+    showPress(press) {
+      const key = press?.menu ? undefined : press?.key;
+      const position = key
+        ? findPreviewPosition(layout, key, keyboardSize)
+        : null;
+      previewPosition.set(position);
+      shadeFrame.set(
+        key && !position ? { ...key.frame, ...getCapSize(key.frame) } : null
+      );
+      setMenu(press?.menu);
+    },
+  }));
+
   return (
-    <View className={POPUP_CLASS_NAME} style={frame} testID="press-preview">
-      <KeyGlyph
-        capSize={frame}
-        character={key.definition.codepoint}
+    <>
+      <Animated.View style={[SHADE_STYLE, { backgroundColor }, shadeStyle]} />
+      <KeyPreview
+        layout={layout}
+        pageIndex={pageIndex}
+        position={previewPosition}
         scriptStyle={scriptStyle}
+        size={getPreviewSize(keyboardSize)}
       />
-    </View>
+      {menu ? <AlternateOptions menu={menu} scriptStyle={scriptStyle} /> : null}
+    </>
   );
-}
+});

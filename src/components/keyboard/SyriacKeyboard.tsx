@@ -68,7 +68,9 @@ function KeyGrid({
         )
       )}
       <PressOverlay
-        keyboardWidth={size.width}
+        {...size}
+        layout={layout}
+        pageIndex={pageState.pageIndex}
         ref={pressDisplayRef}
         scriptStyle={scriptStyle}
       />

@@ -30,6 +30,11 @@ const DOTTED_BETH: GlyphMetrics = {
 const MARK_EXCEPTIONS: Record<string, GlyphMetrics> = {
   // Its caption spans the key.
   [SEYAME]: { scale: 0.66, ink: { x: 0, y: 0.46, width: 0.5, height: 0.8 } },
+  // The feminine dot is to the left of its base.
+  "\u0740": {
+    scale: MARK_SCALE,
+    ink: { x: -0.05, y: 0.42, width: 0.65, height: 0.9 },
+  },
   // Eastern pthaha has a dot on both sides of the line.
   "\u0732": {
     scale: MARK_SCALE,

@@ -1,9 +1,26 @@
-import type { Frame, KeyDef } from "./types";
+import type {
+  Frame,
+  KeyboardLayout,
+  KeyDef,
+  PositionedKey,
+  Size,
+} from "./types";
 
-const PREVIEW_SCALE = 1.4;
+// Shares of the keyboard's height.
+const PREVIEW_WIDTH_RATIO = 0.25;
+const PREVIEW_HEIGHT_RATIO = 0.35;
+
 const MAX_OPTION_WIDTH = 46;
 const MENU_HEIGHT = 62;
 const EDGE_MARGIN = 2;
+
+/** Where the preview appears, and which entry of the layout's `pages` it shows. */
+export interface PreviewPosition {
+  keyIndex: number;
+  left: number;
+  pageIndex: number;
+  top: number;
+}
 
 /** The row of alternates that a long press opens. */
 export interface AlternateMenu {
@@ -20,15 +37,32 @@ function clampLeft(left: number, width: number, keyboardWidth: number): number {
   );
 }
 
-export function getPreviewFrame(keyFrame: Frame, keyboardWidth: number): Frame {
-  const width = keyFrame.width * PREVIEW_SCALE;
-  const height = keyFrame.height * PREVIEW_SCALE;
-  const left = keyFrame.left - (width - keyFrame.width) / 2;
+export function getPreviewSize(keyboardSize: Size): Size {
   return {
-    left: clampLeft(left, width, keyboardWidth),
-    top: keyFrame.top - height,
-    width,
-    height,
+    width: Math.round(keyboardSize.height * PREVIEW_WIDTH_RATIO),
+    height: Math.round(keyboardSize.height * PREVIEW_HEIGHT_RATIO),
+  };
+}
+
+/** Returns null for a key without a glyph. */
+export function findPreviewPosition(
+  layout: KeyboardLayout,
+  key: PositionedKey,
+  keyboardSize: Size
+): PreviewPosition | null {
+  if (key.kind !== "character" || key.definition.label === "") {
+    return null;
+  }
+  const { width, height } = getPreviewSize(keyboardSize);
+  const left = key.frame.left - (width - key.frame.width) / 2;
+  const pageIndex = layout.pages.findIndex((page) =>
+    page.includes(key.definition)
+  );
+  return {
+    left: clampLeft(left, width, keyboardSize.width),
+    top: key.frame.top - height,
+    pageIndex,
+    keyIndex: layout.pages[pageIndex]?.indexOf(key.definition) ?? 0,
   };
 }
 
