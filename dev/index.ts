@@ -3,6 +3,7 @@ import { createElement } from "react";
 import { Platform } from "react-native";
 import { App } from "@/App";
 import { deviceServices } from "@/services/device-services";
+import { BaselineInput } from "./BaselineInput";
 import { adaptBrowserDocument } from "./browser-document";
 import { browserServices } from "./browser-services";
 
@@ -13,4 +14,8 @@ if (isBrowser) {
   adaptBrowserDocument();
 }
 
-registerRootComponent(() => createElement(App, { services }));
+if (isBrowser && location.search === "?baseline") {
+  registerRootComponent(BaselineInput);
+} else {
+  registerRootComponent(() => createElement(App, { services }));
+}
