@@ -1,19 +1,13 @@
-import {
-  getDrillTopics,
-  getGrammarTopic,
-  getQuestion,
-  getQuestionIds,
-} from "@/content/course";
+import { getDrillTopics, getGrammarTopic } from "@/content/course";
 import { computeTableLayout } from "@/lib/grammar/table-layout";
 import { estimateSyriacWidth, isSyriacOnly } from "@/lib/syriac/text-width";
 import { readBundledFont } from "../bundled-fonts";
+import { listQuestions } from "../list-questions";
 
 const TABLE_WIDTH_AT_320 = 254;
 
 const topicIds = getDrillTopics("en").map(({ id }) => id);
-const questions = topicIds
-  .flatMap(getQuestionIds)
-  .map((questionId) => getQuestion(questionId, "en"));
+const questions = listQuestions("en");
 const exampleTables = [
   ...topicIds.flatMap((topicId) => getGrammarTopic(topicId, "en").cards),
   ...questions.flatMap(({ paradigm }) => paradigm ?? []),
@@ -45,7 +39,7 @@ describe.each(["serto", "estrangela"])("in %s", (scriptStyle) => {
     const unreadableTables = exampleTables.filter(
       (exampleTable) =>
         computeTableLayout(exampleTable, TABLE_WIDTH_AT_320, scriptStyle)
-          .syriacFontSize < 23
+          .syriacFontSize < 24
     );
 
     expect(unreadableTables.map(({ table }) => table[1].join(" | "))).toEqual(

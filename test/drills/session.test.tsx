@@ -16,11 +16,6 @@ import {
   resumeSession,
 } from "./actions";
 
-jest.mock("expo-haptics", () => ({
-  ...jest.requireActual("expo-haptics"),
-  notificationAsync: jest.fn(),
-}));
-
 let services: Awaited<ReturnType<typeof renderDrills>>;
 let storage: typeof services.storage;
 

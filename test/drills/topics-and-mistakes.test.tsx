@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { getQuestionIds } from "@/content/course";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { getQuestion, getQuestionIds } from "@/content/course";
 import { renderQuestion } from "@/lib/course/render";
 import {
   createAttempt,
@@ -14,6 +14,7 @@ import {
 } from "../render-app";
 import {
   FIRST_TOPIC,
+  getCourseText,
   pressMistake,
   pressTopic,
   QUESTION_IDS,
@@ -208,6 +209,16 @@ describe("Mistakes", () => {
     await pressButton("Drill selected");
 
     expect(screen.getByText("1 of 25")).toBeOnTheScreen();
+  });
+
+  it("highlights the row of the right answer in the detail", async () => {
+    const { correctIndex, options } = getQuestion(firstId, "en");
+    await renderMistakes([createMistake(firstId)]);
+
+    await pressMistake(0);
+
+    const row = within(screen.getByRole("row", { selected: true }));
+    expect(getCourseText(options[correctIndex], row)).toBeOnTheScreen();
   });
 
   it.each([

@@ -19,6 +19,7 @@ jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({
 // The preset's native mock lacks the Android haptic types.
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(),
   performAndroidHapticsAsync: jest.fn(),
 }));
 

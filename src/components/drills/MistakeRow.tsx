@@ -17,6 +17,8 @@ import type { Mistake } from "@/lib/schemas/drills";
 import { playTapHaptic } from "@/services/haptics";
 import { QuestionSummary } from "./QuestionSummary";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const MistakeSummary = memo(function MistakeSummary({
   mistake,
 }: {
@@ -28,7 +30,10 @@ const MistakeSummary = memo(function MistakeSummary({
   const question = getQuestion(questionId, locale);
   const details = [
     useTopicTitle([questionId]),
-    formatTimestamp(lastMissedAt, new Date(), locale),
+    formatTimestamp(lastMissedAt, new Date(), locale).replaceAll(
+      " ",
+      NO_BREAK_SPACE
+    ),
   ];
   if (timesMissed > 1) {
     details.push(

@@ -1,7 +1,13 @@
-import { type ReactNode, useRef } from "react";
-import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import {
+  AccessibilityInfo,
+  type LayoutChangeEvent,
+  ScrollView,
+  View,
+} from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Question } from "@/lib/course/types";
+import { stripMarkup } from "@/lib/syriac/text-runs";
 import { AnswerFeedback } from "./AnswerFeedback";
 import { OptionList } from "./OptionList";
 import { PromptCard } from "./PromptCard";
@@ -20,6 +26,11 @@ export function QuestionView({
 }: QuestionViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+
+  // A screen reader's focus stays on Next when the question is replaced.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(stripMarkup(question.prompt));
+  }, [question.prompt]);
 
   function revealFeedback({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useId } from "react";
+import { memo, type ReactNode, type Ref, useId } from "react";
 import { ScrollView, View } from "react-native";
 import Svg, { LinearGradient, Rect, Stop } from "react-native-svg";
 import { RichText } from "@/components/syriac/RichText";
@@ -25,17 +25,22 @@ function BottomFade(): ReactNode {
   );
 }
 
+interface DeckCardProps {
+  card: GrammarCard;
+  scrollViewRef: Ref<ScrollView>;
+}
+
 export const DeckCard = memo(function DeckCard({
   card,
-}: {
-  card: GrammarCard;
-}): ReactNode {
+  scrollViewRef,
+}: DeckCardProps): ReactNode {
   return (
     <Card className="mx-4 mt-1 mb-4 flex-1 py-1.5" variant="raised">
       <View className="flex-1">
         <ScrollView
           contentContainerClassName="gap-2.5 px-4 pt-3 pb-5"
           persistentScrollbar
+          ref={scrollViewRef}
         >
           <RichText className="font-bold text-xl" role="heading">
             {card.title}

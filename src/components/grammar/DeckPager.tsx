@@ -1,5 +1,10 @@
-import { type ReactNode, useDeferredValue, useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useDeferredValue, useEffect, useRef } from "react";
+import {
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -39,13 +44,21 @@ function DeckPage({
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * pageOffset }],
   }));
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // iOS has no persistent scroll bar to show that a table continues below the card's edge.
+  useEffect(() => {
+    if (isCurrent) {
+      scrollViewRef.current?.flashScrollIndicators();
+    }
+  }, [isCurrent]);
 
   return (
     <Animated.View
       aria-hidden={!isCurrent}
       style={[StyleSheet.absoluteFill, animatedStyle]}
     >
-      <DeckCard card={card} />
+      <DeckCard card={card} scrollViewRef={scrollViewRef} />
     </Animated.View>
   );
 }

@@ -95,7 +95,7 @@ export function ParadigmTable({
         >
           {layout.stackedColumnIndexes.map((columnIndex) => (
             <RichText
-              className="-mb-1 pt-2"
+              className="pt-2"
               key={columnIndex}
               variant={isHighlighted ? "label" : "body"}
             >

@@ -6,6 +6,7 @@ import {
 } from "@/components/syriac/CourseText";
 import { mergeClassNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
+import { MAX_FITTED_FONT_SCALE } from "@/hooks/use-text-width";
 import { LEFT_TO_RIGHT_MARK } from "@/lib/syriac/characters";
 import { showTranslitAtom } from "@/store/settings";
 
@@ -30,7 +31,7 @@ export function Transliteration({
         "-mt-1.5 pb-1 italic",
         TEXT_ALIGNMENT_CLASS_NAMES[align]
       )}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_FITTED_FONT_SCALE}
       tone="muted"
       variant="caption"
     >

@@ -12,7 +12,7 @@ const TEXT_CHARACTER_WIDTH = 8.5;
 const TRANSLITERATION_CHARACTER_WIDTH = 7;
 const MAX_TEXT_LINE_COUNT = 2;
 
-export interface TableLayout {
+interface TableLayout {
   /** The columns that stand side by side. `weight` is a share of the row's width. */
   columns: { columnIndex: number; weight: number }[];
   /** True if even `columns` are too wide, so that each takes its own line. */
