@@ -14,7 +14,7 @@ import { RowWord } from "./RowWord";
 
 /** A 44-point touch target around a pill, overlapping the row above and below. */
 export const PILL_TARGET_CLASS_NAME =
-  "-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-[3px] py-[9px]";
+  "-my-1.5 min-h-11 min-w-11 max-w-full justify-center px-0.5 py-[9px]";
 
 interface ParsePillProps {
   label: ReadingLabel;
@@ -95,7 +95,7 @@ export function ReadingCard({
           <Icon color="muted-foreground" name="chevron-forward" size={18} />
         </View>
       </Touchable>
-      <View className="flex-row flex-wrap ps-[11px] pe-1">
+      <View className="flex-row flex-wrap px-3">
         {labels.map((label, labelIndex) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a proclitic can occur twice, so only its index identifies it.
           <ParsePill key={labelIndex} label={label} onOpenCard={onOpenCard} />

@@ -72,11 +72,11 @@ export function WordAnalysis({
         {otherCount > 0 ? (
           <Touchable
             aria-label={t`${plural(otherCount, { one: "# more reading", other: "# more readings" })}`}
-            className={mergeClassNames(PILL_TARGET_CLASS_NAME, "ms-auto")}
+            className={mergeClassNames(PILL_TARGET_CLASS_NAME, "ms-auto -me-3")}
             onPress={() => setIsSheetOpen(true)}
             testID="more-readings"
           >
-            <View className="min-h-[26px] flex-row items-center justify-center rounded-full border border-border bg-card ps-1 pe-0.5">
+            <View className="min-h-[26px] flex-row items-center justify-center">
               <Text
                 className="font-semibold text-[13px] leading-[18px]"
                 maxFontSizeMultiplier={1.4}
