@@ -1,4 +1,4 @@
-import type { ZodType } from "zod";
+import { type ZodType, z } from "zod";
 import type { StoredFormat } from "./stored-format";
 
 /** A list of records, in which an invalid record does not discard its siblings. */
@@ -14,9 +14,11 @@ export function createListFormat<T>(
       if (!Array.isArray(data)) {
         return { value: defaultValue, isComplete: false };
       }
+      // Start-up validates thousands of records, which takes several times longer uncompiled.
+      const compiledSchema = z.compile(recordSchema);
       const records: T[] = [];
       for (const item of data) {
-        const result = recordSchema.safeParse(item);
+        const result = compiledSchema.safeParse(item);
         if (result.success) {
           records.push(result.data);
         }
