@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScriptStyleScope } from "@/components/syriac/ScriptStyleScope";
 
 /** The root of a screen. It keeps `children` clear of the status bar and the home bar. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -16,7 +17,9 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
         paddingBottom: hasTabBar ? 0 : insets.bottom,
       }}
     >
-      <View className="w-full max-w-2xl flex-1 self-center">{children}</View>
+      <View className="w-full max-w-2xl flex-1 self-center">
+        <ScriptStyleScope>{children}</ScriptStyleScope>
+      </View>
     </View>
   );
 }

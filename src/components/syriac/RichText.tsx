@@ -1,10 +1,9 @@
-import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 import { Text, type TextProps } from "@/components/ui/text";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { splitTextRuns } from "@/lib/syriac/text-runs";
-import { scriptStyleAtom } from "@/store/settings";
 import { getSyriacFontStyle } from "./font-style";
 
 const INLINE_SYRIAC_FONT_SIZE = 23;
@@ -20,15 +19,14 @@ interface RichTextProps extends Omit<TextProps, "children"> {
 }
 
 /** A paragraph of course text, which may contain Syriac and `*italics*`. */
-export function RichText({
+export const RichText = memo(function RichText({
   children,
   style,
   ...textProps
 }: RichTextProps): ReactNode {
-  const scriptStyle = useAtomValue(scriptStyleAtom);
+  const scriptStyle = useScriptStyle();
   const runs = splitTextRuns(children, useTextDirection());
   const runStyles = {
-    plain: undefined,
     italic: { fontStyle: "italic" },
     syriac: getSyriacFontStyle(scriptStyle, INLINE_SYRIAC_FONT_SIZE),
   } as const;
@@ -36,11 +34,15 @@ export function RichText({
 
   return (
     <Text style={[hasSyriac && MIXED_PARAGRAPH_STYLE, style]} {...textProps}>
-      {runs.map((run) => (
-        <NativeText key={run.startIndex} style={runStyles[run.kind]}>
-          {run.text}
-        </NativeText>
-      ))}
+      {runs.map((run) =>
+        run.kind === "plain" ? (
+          run.text
+        ) : (
+          <NativeText key={run.startIndex} style={runStyles[run.kind]}>
+            {run.text}
+          </NativeText>
+        )
+      )}
     </Text>
   );
-}
+});

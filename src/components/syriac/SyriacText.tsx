@@ -1,11 +1,10 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { mergeClassNames } from "@/components/ui/class-names";
 import { Text, type TextProps } from "@/components/ui/text";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { RIGHT_TO_LEFT_MARK } from "@/lib/syriac/characters";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
-import { scriptStyleAtom } from "@/store/settings";
 import { getSyriacFontStyle } from "./font-style";
 
 // Vowels and overhanging letters reach outside the fonts' declared metrics.
@@ -37,7 +36,7 @@ export function SyriacText({
   children,
   ...textProps
 }: SyriacTextProps): ReactNode {
-  const currentScriptStyle = useAtomValue(scriptStyleAtom);
+  const currentScriptStyle = useScriptStyle();
   const direction = useTextDirection();
 
   return (

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { type ColorToken, useThemeColor } from "@/hooks/use-theme-color";
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** A decorative icon. Back, forward and play icons follow the layout direction. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   color = "foreground",
   size = 20,
@@ -32,4 +32,4 @@ export function Icon({
       style={isMirrored ? MIRRORED_STYLE : undefined}
     />
   );
-}
+});

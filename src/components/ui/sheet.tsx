@@ -8,6 +8,7 @@ import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScriptStyleScope } from "@/components/syriac/ScriptStyleScope";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useThemeColor } from "@/hooks/use-theme-color";
 import { IconButton } from "./icon-button";
@@ -103,7 +104,7 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          {children}
+          <ScriptStyleScope>{children}</ScriptStyleScope>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
