@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
@@ -7,14 +7,18 @@ import { BackHandler } from "react-native";
  * `onBack` instead of leaving the screen. The handler enabled last runs first.
  */
 export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const handleBack = useEffectEvent(() => {
+    // `useIsFocused` would re-render the caller on every navigation.
+    if (!navigation.isFocused()) {
+      return false;
+    }
     onBack();
     return true;
   });
 
   useEffect(() => {
-    if (!(isEnabled && isFocused)) {
+    if (!isEnabled) {
       return;
     }
     const subscription = BackHandler.addEventListener(
@@ -22,5 +26,5 @@ export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
       handleBack
     );
     return () => subscription.remove();
-  }, [isEnabled, isFocused]);
+  }, [isEnabled]);
 }
