@@ -54,7 +54,7 @@ export function getKeyLabel(character: string): string {
   return RIGHT_TO_LEFT_MARK + character;
 }
 
-export function findVowelSound(character: string): string | undefined {
+function findVowelSound(character: string): string | undefined {
   const vowelCharacter = VOWELS_ABOVE[character] ?? character;
   return [...WESTERN_VOWELS, ...EASTERN_VOWELS].find(
     (vowel) => vowel.character === vowelCharacter

@@ -1,7 +1,7 @@
 import { type RandomSource, shuffleItems } from "@/lib/drills/selection";
 import type { LocalizedText } from "@/lib/locale";
 
-export const LESSON_TARGET_COUNT = 8;
+const LESSON_TARGET_COUNT = 8;
 const CANDIDATES_PER_DRAW = 12;
 
 /** A word or a phrase to type. */
