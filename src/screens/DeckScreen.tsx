@@ -1,7 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { useStore } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 import { ResumeDialog } from "@/components/drills/ResumeDialog";
 import { DeckControls } from "@/components/grammar/DeckControls";
 import { DeckPager } from "@/components/grammar/DeckPager";
@@ -17,6 +16,7 @@ import type { GrammarTopic } from "@/lib/course/types";
 import { clampCardIndex, findLastCardIndex } from "@/lib/grammar/deck";
 import { stripMarkup } from "@/lib/syriac/text-runs";
 import type { StackScreenProps } from "@/navigation/routes";
+import { announceMessage } from "@/services/announcements";
 import { grammarProgressAtom, recordCardReadAtom } from "@/store/grammar";
 
 interface DeckProps {
@@ -48,9 +48,7 @@ function Deck({ topic, requestedCardIndex }: DeckProps): ReactNode {
     const cardNumber = nextIndex + 1;
     const cardTitle = stripMarkup(topic.cards[nextIndex]?.title ?? "");
     setCardIndex(nextIndex);
-    AccessibilityInfo.announceForAccessibility(
-      t`Card ${cardNumber} of ${cardCount}: ${cardTitle}`
-    );
+    announceMessage(t`Card ${cardNumber} of ${cardCount}: ${cardTitle}`);
   }
 
   return (

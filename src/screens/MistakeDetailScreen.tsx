@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { FullExplanation } from "@/components/drills/FullExplanation";
 import { PromptCard } from "@/components/drills/PromptCard";
 import { Screen } from "@/components/layout/Screen";
@@ -14,6 +14,7 @@ import { getQuestion } from "@/content/course";
 import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useLocale } from "@/hooks/use-locale";
 import type { StackScreenProps } from "@/navigation/routes";
+import { announceMessage } from "@/services/announcements";
 import { mistakesAtom, setMistakeStatusAtom } from "@/store/drills";
 
 export function MistakeDetailScreen({
@@ -33,9 +34,7 @@ export function MistakeDetailScreen({
 
   function toggleStatus(): void {
     setMistakeStatus([questionId], isOpen ? "mastered" : "open");
-    AccessibilityInfo.announceForAccessibility(
-      isOpen ? t`Marked as mastered` : t`Reopened`
-    );
+    announceMessage(isOpen ? t`Marked as mastered` : t`Reopened`);
   }
 
   return (

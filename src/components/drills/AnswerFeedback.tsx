@@ -1,11 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { RichText } from "@/components/syriac/RichText";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { Question } from "@/lib/course/types";
 import { stripMarkup } from "@/lib/syriac/text-runs";
+import { announceMessage } from "@/services/announcements";
 import { CardLink } from "./CardLink";
 
 interface AnswerFeedbackProps {
@@ -27,7 +28,7 @@ export function AnswerFeedback({
     : t`Not quite. The answer is ${correctOption}.`;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
+    announceMessage(announcement);
   }, [announcement]);
 
   return (

@@ -1,13 +1,9 @@
 import { type ReactNode, useEffect, useRef } from "react";
-import {
-  AccessibilityInfo,
-  type LayoutChangeEvent,
-  ScrollView,
-  View,
-} from "react-native";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Question } from "@/lib/course/types";
 import { stripMarkup } from "@/lib/syriac/text-runs";
+import { announceMessage } from "@/services/announcements";
 import { AnswerFeedback } from "./AnswerFeedback";
 import { OptionList } from "./OptionList";
 import { PromptCard } from "./PromptCard";
@@ -29,7 +25,7 @@ export function QuestionView({
 
   // A screen reader's focus stays on Next when the question is replaced.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(stripMarkup(question.prompt));
+    announceMessage(stripMarkup(question.prompt));
   }, [question.prompt]);
 
   function revealFeedback({ nativeEvent }: LayoutChangeEvent): void {

@@ -1,11 +1,12 @@
 import { t } from "@lingui/core/macro";
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { IconTile, type TileTone } from "@/components/ui/tile";
 import { isMissingEntry, type LoadFailure } from "@/lib/lookup/load-state";
+import { announceMessage } from "@/services/announcements";
 
 interface FailureDescription {
   advice?: string;
@@ -78,7 +79,7 @@ export function LoadFailureView({
   const { icon, tone, headline, advice } = describeFailure(failure, sourceName);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(headline);
+    announceMessage(headline);
   }, [headline]);
 
   return (

@@ -1,13 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
 import { showErrorToast } from "@/components/ui/toast";
 import { isLastVisibleSource } from "@/lib/lookup/sources";
 import type { LookupSource } from "@/lib/schemas/lookup-source";
+import { announceMessage } from "@/services/announcements";
 import {
   defaultSourceAtom,
   moveSourceAtom,
@@ -49,9 +50,7 @@ export function SourceCard({
   function moveToIndex(targetIndex: number): void {
     const position = targetIndex + 1;
     moveSource(id, targetIndex);
-    AccessibilityInfo.announceForAccessibility(
-      t`${sourceName} moved to position ${position}`
-    );
+    announceMessage(t`${sourceName} moved to position ${position}`);
   }
 
   return (

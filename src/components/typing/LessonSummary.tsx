@@ -1,6 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { ResultRing } from "@/components/drills/ResultRing";
 import { Card } from "@/components/ui/card";
 import { SectionHeading } from "@/components/ui/section-heading";
@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { getLessonTitle } from "@/content/typing/lessons";
 import { useLocale } from "@/hooks/use-locale";
 import type { LessonOutcome } from "@/lib/typing/result";
+import { announceMessage } from "@/services/announcements";
 import { MissedKeyRow } from "./MissedKeyRow";
 import { StatCard } from "./StatCard";
 
@@ -23,7 +24,7 @@ export function LessonSummary({
   const announcement = t`Lesson complete, ${accuracy}% accurate`;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
+    announceMessage(announcement);
   }, [announcement]);
 
   return (

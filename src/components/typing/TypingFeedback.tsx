@@ -1,11 +1,12 @@
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { getCharacterName } from "@/content/layouts/character-names";
 import { useLocale } from "@/hooks/use-locale";
 import type { TargetStatus } from "@/lib/typing/run";
+import { announceMessage } from "@/services/announcements";
 
 const APPEARANCES = {
   typing: { icon: "bulb-outline", tone: "primary" },
@@ -46,7 +47,7 @@ export const TypingFeedback = memo(function TypingFeedback(
 
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 

@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { announceMessage } from "@/services/announcements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
 /** The error under a field. Screen readers announce it when it appears. */
 export function FieldError({ message }: { message: string }): ReactNode {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, [message]);
 
   return (

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
 import { Toaster, toast } from "sonner-native";
 import type { ColorToken } from "@/hooks/use-theme-color";
+import { announceMessage } from "@/services/announcements";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
@@ -44,7 +44,7 @@ export function ToastHost(): ReactNode {
 
 // `message` is the toast id, so that a repeated message replaces itself.
 function showMessageToast(cardProps: ToastCardProps, duration: number): void {
-  AccessibilityInfo.announceForAccessibility(cardProps.message);
+  announceMessage(cardProps.message);
   toast.custom(<ToastCard {...cardProps} />, {
     id: cardProps.message,
     duration,
@@ -71,7 +71,7 @@ export function showUndoToast(message: string, onUndo: () => void): void {
     onUndo();
   }
 
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
   const toastId = toast.custom(
     <ToastCard
       icon="trash-outline"
