@@ -1,13 +1,13 @@
 import { createInterface } from "node:readline";
 import { analyzeWord } from "@/content/analysis/analyze-word";
-import { getFormGloss } from "@/content/analysis/readings";
+import { getGloss } from "@/lib/morphology/entry";
 
 function formatAnalyses(line: string): string {
   return JSON.stringify(
     analyzeWord(line).map((form) => ({
       lemma: form.entry.lemma,
       partOfSpeech: form.entry.partOfSpeech,
-      gloss: getFormGloss(form).en,
+      gloss: getGloss(form).en,
       vocalizedForm: form.text,
       parse: form.parse,
     }))

@@ -1,12 +1,12 @@
 import type { LexiconEntry, WordForm } from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
-import { listNominalParses } from "@/lib/morphology/nominal/parses";
+import { listPossibleParses } from "@/lib/morphology/nominal/parses";
 import { type Parse, PERSON_KEYS } from "@/lib/morphology/parse";
 import { listVerbParses } from "@/lib/morphology/verb/parses";
 
 function listParses(entry: LexiconEntry): Parse[] {
   if (entry.partOfSpeech !== "verb") {
-    return listNominalParses(entry);
+    return listPossibleParses(entry);
   }
   return listVerbParses(entry).flatMap((parse) => [
     parse,

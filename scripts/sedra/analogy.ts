@@ -1,6 +1,7 @@
 import type { WordForm } from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
 import type { Parse } from "@/lib/morphology/parse";
+import { getStemRoot } from "@/lib/morphology/verb/principal-parts";
 import { endsInGuttural } from "@/lib/morphology/verb/sound-rules";
 import { getVerbClass } from "@/lib/morphology/verb/verb-class";
 import { SEYAME } from "@/lib/syriac/characters";
@@ -18,9 +19,7 @@ function describeVerbPattern({ text, entry, parse }: WordForm): string | null {
   if (entry.partOfSpeech !== "verb") {
     return null;
   }
-  const isQuadriliteral =
-    parse.stem === "quadriliteral" || parse.stem === "ethQuadriliteral";
-  const root = (isQuadriliteral && entry.quadriliteralRoot) || entry.root;
+  const root = getStemRoot(entry, parse.stem);
   // The prefix of an imperfect or a participle is not a radical, even where it is the same letter.
   const hasPrefix =
     parse.tense === "imperfect" ||

@@ -40,6 +40,12 @@ describe("describeReadings", () => {
     expect(listLabelTexts("ܝܕܥܝܢܢ", "en")?.at(-1)).toBe("we");
   });
 
+  it("gives the entry's gloss for its first stem", () => {
+    const [reading] = describeReadings("ܙܶܒܢܶܬ", "en");
+
+    expect(reading).toMatchObject({ lemma: "ܙܒܰܢ", gloss: "buy" });
+  });
+
   it("gives the gloss of the reading's stem", () => {
     const [reading] = describeReadings("ܙܰܒܶܢ", "en");
 

@@ -1,6 +1,5 @@
 import type { Locale, LocalizedText } from "@/lib/locale";
-import type { WordForm } from "@/lib/morphology/entry";
-import { getStemGloss } from "@/lib/morphology/verb/gloss";
+import { getGloss } from "@/lib/morphology/entry";
 import { analyzeWord } from "./analyze-word";
 import { buildLabels, type ReadingLabel } from "./labels";
 
@@ -16,18 +15,12 @@ const MAX_CACHED_GLOSS_COUNT = 1000;
 
 const uniqueGlossCache = new Map<string, LocalizedText | null>();
 
-export function getFormGloss({ entry, parse }: WordForm): LocalizedText {
-  return entry.partOfSpeech === "verb" && parse.stem
-    ? getStemGloss(entry, parse.stem)
-    : entry.gloss;
-}
-
 /** Every reading of `word` in the words of `locale`, likeliest first. */
 export function describeReadings(word: string, locale: Locale): WordReading[] {
   return analyzeWord(word).map((form) => ({
     lemma: form.entry.lemma,
     vocalizedForm: form.text,
-    gloss: getFormGloss(form)[locale],
+    gloss: getGloss(form)[locale],
     labels: buildLabels(form, locale),
   }));
 }
@@ -41,7 +34,7 @@ function computeUniqueGloss(word: string): LocalizedText | null {
   const [likeliest, ...others] =
     headwordForms.length > 0 ? headwordForms : forms;
   return likeliest && others.every(({ entry }) => entry === likeliest.entry)
-    ? getFormGloss(likeliest)
+    ? getGloss(likeliest)
     : null;
 }
 

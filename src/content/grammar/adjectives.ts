@@ -5,12 +5,13 @@ import {
   listPhraseRows,
   RULERS,
 } from "@/content/paradigms/adjectives";
-import { AGREEMENTS, describeFeatures } from "@/content/paradigms/agreement";
+import { AGREEMENTS } from "@/content/paradigms/agreement";
 import { EXAMPLE_HEADINGS, HEADINGS } from "@/content/paradigms/headings";
 import { getNoun, getWord } from "@/content/paradigms/words";
 import { joinWords, prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 
 export const ADJECTIVE_CARDS: CardDefinition[] = [
   {
@@ -28,7 +29,7 @@ export const ADJECTIVE_CARDS: CardDefinition[] = [
           { en: "Absolute", ar: "الجزم" },
         ],
         rows: AGREEMENTS.map((agreement) => [
-          describeFeatures(agreement),
+          localizeParse(agreement),
           getAdjective("good", agreement, "emphatic"),
           getAdjective("good", agreement, "absolute"),
         ]),

@@ -7,7 +7,7 @@ import {
 } from "@/content/paradigms/alphabet";
 import { EXAMPLE_HEADINGS, HEADINGS } from "@/content/paradigms/headings";
 import { getNoun, listNounExamples } from "@/content/paradigms/words";
-import { joinTexts, prose, removeVowels } from "@/lib/course/course-text";
+import { joinTexts, prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition, TableContent } from "@/lib/course/definitions";
 import type { LocalizedText } from "@/lib/locale";
 
@@ -106,7 +106,7 @@ export const ALPHABET_CARDS: CardDefinition[] = [
     id: "joining",
     title: { en: "Letters join", ar: "اتصال الحروف" },
     build: () => {
-      const king = removeVowels(getNoun("king"));
+      const king = removeMarks(getNoun("king"));
       return {
         body: {
           en: prose`The letters of a word are joined along the line, even in print. Mim, lamadh, kaph and alaph together make ${king} “king”.\n\nA joined letter keeps its main shape, but may lose its tail.`,
@@ -127,7 +127,7 @@ export const ALPHABET_CARDS: CardDefinition[] = [
       ar: "ثمانية حروف لا تتصل بما بعدها",
     },
     build: () => {
-      const earth = removeVowels(getNoun("earth"));
+      const earth = removeMarks(getNoun("earth"));
       return {
         body: {
           en: prose`These eight letters join the letter before them, but never the letter after. So a small gap does not always end a word: ${earth} “earth” is one word, with gaps after its first alaph and its rish.`,

@@ -3,13 +3,13 @@ import { listCitationRows, PARSE_HEADINGS } from "@/content/paradigms/stems";
 import {
   buildDerivationTable,
   buildVerbListTable,
-  localizeParse,
 } from "@/content/paradigms/verb-tables";
 import { getVerb } from "@/content/paradigms/verbs";
 import { getWord } from "@/content/paradigms/words";
 import { type CourseText, prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 
 const VOICE_HEADINGS: [CourseText, CourseText] = [
   { en: "Active", ar: "المعلوم" },

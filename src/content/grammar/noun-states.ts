@@ -1,4 +1,3 @@
-import { describeFeatures } from "@/content/paradigms/agreement";
 import {
   EXAMPLE_HEADINGS,
   HEADINGS,
@@ -8,7 +7,6 @@ import {
 import {
   CONSTRUCT_ROWS,
   listIrregularNouns,
-  STATES,
   UNMARKED_FEMININES,
 } from "@/content/paradigms/noun-states";
 import { getNumeral } from "@/content/paradigms/numbers";
@@ -23,12 +21,14 @@ import {
 import { joinWords, prose } from "@/lib/course/course-text";
 import type { CardDefinition, TableContent } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
+import { STATES } from "@/lib/morphology/parse";
 
 function createStateTable(noun: NounKey): TableContent {
   return {
     headings: [HEADINGS.state, HEADINGS.singular, HEADINGS.plural],
     rows: STATES.map((state) => [
-      { en: state, ar: describeFeatures({ state }).ar },
+      { en: state, ar: localizeParse({ state }).ar },
       getNoun(noun, { state }),
       getPlural(noun, { state }),
     ]),
@@ -103,7 +103,7 @@ export const NOUN_STATE_CARDS: CardDefinition[] = [
       table: {
         headings: STATE_HEADINGS,
         rows: STATES.map((state) => [
-          describeFeatures({ state }),
+          localizeParse({ state }),
           getNoun("city", { state }),
         ]),
       },

@@ -3,13 +3,13 @@ import { listCitationRows, PARSE_HEADINGS } from "@/content/paradigms/stems";
 import {
   buildDerivationTable,
   buildVerbListTable,
-  localizeParse,
 } from "@/content/paradigms/verb-tables";
 import { getImperfect, getVerb } from "@/content/paradigms/verbs";
 import { getNoun } from "@/content/paradigms/words";
-import { prose, removeVowels } from "@/lib/course/course-text";
+import { prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { Tense } from "@/lib/morphology/parse";
 
 const OTHER_TENSES: Tense[] = [
@@ -161,8 +161,8 @@ export const PAEL_APHEL_CARDS: CardDefinition[] = [
     title: { en: "Telling the stems apart", ar: "التمييز بين الأوزان" },
     build: () => ({
       body: {
-        en: prose`Look for a short *a* near the start. On the prefix it marks the Aphel, and on the first radical it marks the Pael.\n\nWithout vowels the stems often look alike: ${removeVowels(getImperfect("buy"))} is “he will buy” or “he will sell”.`,
-        ar: prose`ابحث عن الفتاح في أول الكلمة: إن كان على الحرف الزائد فالوزن أَفْعِل، وإن كان على فاء الفعل فالوزن فَعِّل.\n\nوكثيرًا ما تتشابه الأوزان بلا تشكيل: ${removeVowels(getImperfect("buy"))} «سيشتري» أو «سيبيع».`,
+        en: prose`Look for a short *a* near the start. On the prefix it marks the Aphel, and on the first radical it marks the Pael.\n\nWithout vowels the stems often look alike: ${removeMarks(getImperfect("buy"))} is “he will buy” or “he will sell”.`,
+        ar: prose`ابحث عن الفتاح في أول الكلمة: إن كان على الحرف الزائد فالوزن أَفْعِل، وإن كان على فاء الفعل فالوزن فَعِّل.\n\nوكثيرًا ما تتشابه الأوزان بلا تشكيل: ${removeMarks(getImperfect("buy"))} «سيشتري» أو «سيبيع».`,
       },
       table: buildParadigmTable(
         listCitationRows(

@@ -6,12 +6,12 @@ import { getEnclitic } from "@/content/paradigms/pronouns";
 import {
   buildPersonTable,
   buildVerbListTable,
-  localizeParse,
 } from "@/content/paradigms/verb-tables";
 import { getImperfect, getPerfect, getVerb } from "@/content/paradigms/verbs";
-import { joinWords, prose, removeVowels } from "@/lib/course/course-text";
+import { joinWords, prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition, TableContent } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { GrammaticalNumber, Tense } from "@/lib/morphology/parse";
 
 function buildParticipleTable(tense: Tense): TableContent {
@@ -32,8 +32,8 @@ export const PARTICIPLE_CARDS: CardDefinition[] = [
     title: { en: "The active participle", ar: "اسم الفاعل" },
     build: () => ({
       body: {
-        en: prose`The active participle, “writing”, has *ā* after the first radical. It shows gender and number with the endings of the absolute state, and its *e* drops out before them. Only the feminine plural takes seyame.\n\nWithout vowels, ${removeVowels(getVerb("write", "activeParticiple"))} can be the participle or the perfect.`,
-        ar: prose`اسم الفاعل نظير «كاتِب»، غير أن مدّه زقاف على الفاء لا يُكتب ألفًا. يؤنَّث ويُجمع بلواحق حالة الجزم، فتسقط حركة عينه. ولا يأخذ السيامي إلا جمع المؤنث.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getVerb("write", "activeParticiple"))} اسم الفاعل والماضي.`,
+        en: prose`The active participle, “writing”, has *ā* after the first radical. It shows gender and number with the endings of the absolute state, and its *e* drops out before them. Only the feminine plural takes seyame.\n\nWithout vowels, ${removeMarks(getVerb("write", "activeParticiple"))} can be the participle or the perfect.`,
+        ar: prose`اسم الفاعل نظير «كاتِب»، غير أن مدّه زقاف على الفاء لا يُكتب ألفًا. يؤنَّث ويُجمع بلواحق حالة الجزم، فتسقط حركة عينه. ولا يأخذ السيامي إلا جمع المؤنث.\n\nوفي نص غير مشكول تحتمل ${removeMarks(getVerb("write", "activeParticiple"))} اسم الفاعل والماضي.`,
       },
       table: buildParticipleTable("activeParticiple"),
     }),

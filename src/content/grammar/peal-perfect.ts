@@ -14,16 +14,16 @@ import {
 } from "@/content/paradigms/verb-sentences";
 import { buildPersonTable } from "@/content/paradigms/verb-tables";
 import {
-  getGloss,
   getPerfect,
   getVerb,
   inflectCourseVerb,
   type TranslatedVerbKey,
 } from "@/content/paradigms/verbs";
 import { getNoun } from "@/content/paradigms/words";
-import { prose, removeVowels } from "@/lib/course/course-text";
+import { prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { getGloss } from "@/lib/morphology/entry";
 
 const FIRST_VERBS: TranslatedVerbKey[] = [
   "write",
@@ -66,8 +66,8 @@ export const PEAL_PERFECT_CARDS: CardDefinition[] = [
     title: { en: "The vowel in “she” and “I”", ar: "الحركة مع «هي» و«أنا»" },
     build: () => ({
       body: {
-        en: prose`Two endings begin with a vowel, *-at* and *-et*. Before them *ktab-* changes to *ketb-*.\n\nIn a text without vowels, ${removeVowels(getPerfect("write", "3fs"))} can be “she wrote”, “you wrote” or “I wrote”. The context decides.`,
-        ar: prose`لاحقتان تبدآن بحركة، هما *-at* و*-et*. وقبلهما تسكن عين الفعل وتُحرَّك فاؤه بالرباص، فيصير *ktab-* إلى *ketb-*.\n\nوفي نص غير مشكول تحتمل ${removeVowels(getPerfect("write", "3fs"))} ثلاث قراءات، يفصل بينها السياق: كتبَتْ وكتبْتَ وكتبْتُ.`,
+        en: prose`Two endings begin with a vowel, *-at* and *-et*. Before them *ktab-* changes to *ketb-*.\n\nIn a text without vowels, ${removeMarks(getPerfect("write", "3fs"))} can be “she wrote”, “you wrote” or “I wrote”. The context decides.`,
+        ar: prose`لاحقتان تبدآن بحركة، هما *-at* و*-et*. وقبلهما تسكن عين الفعل وتُحرَّك فاؤه بالرباص، فيصير *ktab-* إلى *ketb-*.\n\nوفي نص غير مشكول تحتمل ${removeMarks(getPerfect("write", "3fs"))} ثلاث قراءات، يفصل بينها السياق: كتبَتْ وكتبْتَ وكتبْتُ.`,
       },
       table: buildPersonTable(
         [getGloss(getVerb("write")), getGloss(getVerb("kill"))],

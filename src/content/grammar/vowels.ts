@@ -19,7 +19,7 @@ import {
   listNounExamples,
   listPluralExamples,
 } from "@/content/paradigms/words";
-import { prose, removeVowels } from "@/lib/course/course-text";
+import { prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition, TableContent } from "@/lib/course/definitions";
 import { QUSHSHAYA, RUKKAKHA } from "@/lib/syriac/characters";
 
@@ -60,7 +60,7 @@ export const VOWEL_CARDS: CardDefinition[] = [
           ...listNounExamples(["voice", "judgment", "mountain"]),
           [
             { en: "the same, without signs", ar: "الكلمة نفسها بلا حركات" },
-            removeVowels(getNoun("mountain")),
+            removeMarks(getNoun("mountain")),
           ],
         ],
       },

@@ -4,10 +4,8 @@ import {
   buildDerivationTable,
   buildKeyFormTable,
   buildVerbListTable,
-  localizeParse,
 } from "@/content/paradigms/verb-tables";
 import {
-  getGloss,
   getImperfect,
   getPerfect,
   getVerb,
@@ -20,6 +18,8 @@ import {
 import { prose } from "@/lib/course/course-text";
 import type { CardDefinition } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
+import { getGloss } from "@/lib/morphology/entry";
 
 const PARTICIPLE_VERBS: VerbKey[] = ["rise", "put", "enter", "see", "call"];
 

@@ -1,14 +1,14 @@
 import type { NominalEntry } from "@/lib/morphology/nominal/types";
 import { ADJECTIVES } from "./adjectives";
 import { ADVERBS } from "./adverbs";
-import { MONTHS_NAMES } from "./names/months";
-import { PEOPLE_NAMES } from "./names/people";
-import { PLACES_NAMES } from "./names/places";
+import { MONTH_NAMES } from "./names/months";
+import { PERSONAL_NAMES } from "./names/people";
+import { PLACE_NAMES } from "./names/places";
 import { ABSTRACT_NOUNS } from "./nouns/abstract";
-import { ANIMALS_NOUNS } from "./nouns/animals";
+import { ANIMAL_NOUNS } from "./nouns/animals";
 import { BODY_NOUNS } from "./nouns/body";
 import { HOUSEHOLD_NOUNS } from "./nouns/household";
-import { MEASURES_NOUNS } from "./nouns/measures";
+import { MEASURE_NOUNS } from "./nouns/measures";
 import { NATURE_NOUNS } from "./nouns/nature";
 import { PEOPLE_NOUNS } from "./nouns/people";
 import { RELIGION_NOUNS } from "./nouns/religion";
@@ -38,10 +38,10 @@ export function listNominalEntries(): NominalEntry[] {
     ...ABSTRACT_NOUNS,
     ...ADJECTIVES,
     ...ADVERBS,
-    ...MEASURES_NOUNS,
-    ...ANIMALS_NOUNS,
-    ...PEOPLE_NAMES,
-    ...PLACES_NAMES,
-    ...MONTHS_NAMES,
+    ...MEASURE_NOUNS,
+    ...ANIMAL_NOUNS,
+    ...PERSONAL_NAMES,
+    ...PLACE_NAMES,
+    ...MONTH_NAMES,
   ];
 }

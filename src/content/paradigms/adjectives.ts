@@ -1,6 +1,7 @@
 import { joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { GrammaticalNumber, State } from "@/lib/morphology/parse";
 import { transliterateForm } from "@/lib/morphology/transliterate";
@@ -8,7 +9,6 @@ import {
   AGREEMENTS,
   type Agreement,
   type AgreementNoun,
-  describeFeatures,
   getAgreementForm,
   getAgreementKey,
   MASCULINE_SINGULAR,
@@ -118,7 +118,7 @@ function buildFormRow(
     getAdjective(adjective, MASCULINE_SINGULAR, "absolute")
   );
   const ending = transliterateForm(form).slice(stem.length);
-  const meaning = describeFeatures({ ...agreement, state });
+  const meaning = localizeParse({ ...agreement, state });
   const sign = ending
     ? { en: `The ending *-${ending}*`, ar: `النهاية *-${ending}*` }
     : { en: "The lack of an ending", ar: "خلوّها من النهاية" };
@@ -148,7 +148,7 @@ export function listFormRows(
 
 function buildAttributiveRow(noun: DescribedNoun): ParadigmRow {
   const adjective = getAdjective("good", noun, "emphatic");
-  const features = describeFeatures(noun);
+  const features = localizeParse(noun);
   return {
     cardId: "attributive",
     form: joinWords(getAgreementForm(noun), adjective),
@@ -166,7 +166,7 @@ function buildAttributiveRow(noun: DescribedNoun): ParadigmRow {
 function buildPredicateRow(noun: DescribedNoun): ParadigmRow {
   const person = THIRD_PERSONS[noun.number][noun.gender];
   const adjective = getAdjective("good", noun, "absolute");
-  const features = describeFeatures(noun);
+  const features = localizeParse(noun);
   return {
     cardId: "predicate",
     form: joinWords(

@@ -1,8 +1,8 @@
 import { type CourseText, prose } from "@/lib/course/course-text";
 import type { LocalizedText } from "@/lib/locale";
-import { describeParse } from "@/lib/morphology/describe-parse";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
-import type { Gender, GrammaticalNumber, Parse } from "@/lib/morphology/parse";
+import type { Gender, GrammaticalNumber } from "@/lib/morphology/parse";
 import { getNoun, type NounKey } from "./words";
 
 export interface Agreement {
@@ -63,16 +63,12 @@ export function getAgreementForm({ key, number }: AgreementNoun): WordForm {
   return getNoun(key, { number });
 }
 
-export function describeFeatures(parse: Parse): LocalizedText {
-  return { en: describeParse(parse, "en"), ar: describeParse(parse, "ar") };
-}
-
 export function explainAgreement(
   noun: AgreementNoun,
   agreeingWord: CourseText
 ): CourseText {
   const form = getAgreementForm(noun);
-  const features = describeFeatures(noun);
+  const features = localizeParse(noun);
   return {
     en: prose`The noun ${form} “${noun.meaning}” is ${features}, so it takes ${agreeingWord}.`,
     ar: prose`الاسم ${form} «${noun.meaning}» ${features} في السريانية، فيوافقه ${agreeingWord}.`,

@@ -1,10 +1,10 @@
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { PartOfSpeech, WordForm } from "@/lib/morphology/entry";
 import {
   type Agreement,
-  describeFeatures,
   getAgreementKey,
   MASCULINE_SINGULAR,
 } from "./agreement";
@@ -248,7 +248,7 @@ function buildDeterminerRow(cell: DeterminerCell): ParadigmRow {
   const role = DETERMINER_ROLES[cell.determiner];
   const features = cell.isCommon
     ? { en: "plural, for both genders", ar: "جمع للمذكر والمؤنث" }
-    : describeFeatures(cell);
+    : localizeParse(cell);
   return {
     form,
     meaning: cell.meaning,

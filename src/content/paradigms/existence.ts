@@ -1,8 +1,8 @@
 import { joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { PersonKey } from "@/lib/morphology/parse";
-import { describeFeatures } from "./agreement";
 import { addArabicSuffix, PERSON_WORDS } from "./persons";
 import { getPreposition } from "./prepositions";
 import { getSuffixEnding } from "./suffixes";
@@ -108,7 +108,7 @@ export function listCopulaRows(persons: PersonKey[]): RowDefinition[] {
         meaning: { en: `${subject.en} ${copula}`, ar: ARABIC_COPULAS[person] },
         rule: {
           en: prose`On ${particle}, the ending *${ending}* names the subject, “${subject}”.`,
-          ar: prose`أصلها ${particle}، والنهاية *${ending}* ${describeFeatures({ suffix: person })}.`,
+          ar: prose`أصلها ${particle}، والنهاية *${ending}* ${localizeParse({ suffix: person })}.`,
         },
       };
     },

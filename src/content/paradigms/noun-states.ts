@@ -1,12 +1,14 @@
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
-import type { GrammaticalNumber, State } from "@/lib/morphology/parse";
-import { describeFeatures } from "./agreement";
+import { localizeParse } from "@/lib/morphology/describe-parse";
+import {
+  type GrammaticalNumber,
+  NUMBERS,
+  STATES,
+  type State,
+} from "@/lib/morphology/parse";
 import { getNoun, getPlural, inflectNoun, NOUNS, type NounKey } from "./words";
-
-export const STATES: State[] = ["emphatic", "absolute", "construct"];
-export const NUMBERS: GrammaticalNumber[] = ["singular", "plural"];
 
 /** Feminine nouns that lack the ending -tā. */
 export const UNMARKED_FEMININES: NounKey[] = [
@@ -73,7 +75,7 @@ function explainEnding(
   }
   return {
     en: `In ${declension.name.en}, the ending *-${ending}* marks the ${state} ${number}.`,
-    ar: `في ${declension.name.ar} تدل النهاية *-${ending}* على ال${describeFeatures({ number }).ar} في ${describeFeatures({ state }).ar}.`,
+    ar: `في ${declension.name.ar} تدل النهاية *-${ending}* على ال${localizeParse({ number }).ar} في ${localizeParse({ state }).ar}.`,
   };
 }
 
@@ -86,7 +88,7 @@ export function listStateRows(
       key: `${state}-${number}`,
       build: () => {
         const cell = inflectNoun(noun, { number, state });
-        const meaning = describeFeatures({ number, state });
+        const meaning = localizeParse({ number, state });
         return {
           ...cell,
           meaning,
@@ -157,7 +159,7 @@ function buildConstructRow(
     meaning,
     rule: {
       en: prose`The first word, ${construct}, is the construct ${number} of ${getNoun(noun)} “${NOUNS[noun]}”.`,
-      ar: prose`المضاف ${construct} هو صيغة ال${describeFeatures({ number })} في حالة الإضافة من ${getNoun(noun)} «${NOUNS[noun]}».`,
+      ar: prose`المضاف ${construct} هو صيغة ال${localizeParse({ number })} في حالة الإضافة من ${getNoun(noun)} «${NOUNS[noun]}».`,
     },
   };
 }

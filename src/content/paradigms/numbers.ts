@@ -10,12 +10,10 @@ import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import { type InflectedCell, inflectCell } from "@/lib/course/word-forms";
 import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
-import type { Gender, Parse } from "@/lib/morphology/parse";
+import { GENDERS, type Gender, type Parse } from "@/lib/morphology/parse";
 import { MASCULINE_SINGULAR } from "./agreement";
 import { getLetters } from "./alphabet";
 import { getPlural, getWord, type NounKey } from "./words";
-
-const GENDERS: Gender[] = ["masculine", "feminine"];
 
 const GENDER_LABELS: Record<Gender, LocalizedText> = {
   masculine: { en: "m.", ar: "مع المذكر" },

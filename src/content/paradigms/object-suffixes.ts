@@ -1,12 +1,12 @@
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import { PERSON_KEYS, type PersonKey } from "@/lib/morphology/parse";
 import { createClauseRow } from "./clauses";
 import type { Endings } from "./conjugation";
 import { addArabicSuffix, PERSON_WORDS } from "./persons";
 import { getEnclitic } from "./pronouns";
-import { localizeParse } from "./verb-tables";
 import { inflectCourseVerb, type TranslatedVerbKey } from "./verbs";
 
 /** A verb form, the object suffixes taught with it, and how they change it. */

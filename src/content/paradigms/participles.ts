@@ -1,6 +1,7 @@
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { Parse, PersonKey } from "@/lib/morphology/parse";
 import type { Clause } from "./clause/types";
 import {
@@ -12,7 +13,6 @@ import {
 import { PERSON_WORDS } from "./persons";
 import { getEnclitic } from "./pronouns";
 import { PEAL_TENSE_RULES } from "./stems";
-import { localizeParse } from "./verb-tables";
 import {
   getPerfect,
   getVerb,

@@ -1,9 +1,9 @@
 import { joinTexts, joinWords, prose } from "@/lib/course/course-text";
 import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { PersonKey, Proclitic } from "@/lib/morphology/parse";
-import { describeFeatures } from "./agreement";
 import { type ArabicStem, addArabicSuffix, PERSON_WORDS } from "./persons";
 import { getSuffixEnding } from "./suffixes";
 import { getNoun, getWord, NOUNS, type NounKey } from "./words";
@@ -184,7 +184,7 @@ export function listSuffixedRows(
         cardId: `${suffixSet}-suffixes`,
         rule: {
           en: prose`The preposition ${getPreposition(key)} “${meaning}” takes the suffixes of a ${suffixSet} noun. Here *${ending}* means “${object}”.`,
-          ar: prose`أصلها ${getPreposition(key)} «${meaning}»، والنهاية *${ending}* ${describeFeatures({ suffix: person })}.`,
+          ar: prose`أصلها ${getPreposition(key)} «${meaning}»، والنهاية *${ending}* ${localizeParse({ suffix: person })}.`,
         },
       };
     },

@@ -1,11 +1,11 @@
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
+import { getGloss } from "@/lib/morphology/entry";
 import type { Tense, VerbStem } from "@/lib/morphology/parse";
 import { HEADINGS } from "./headings";
-import { localizeParse } from "./verb-tables";
 import {
-  getGloss,
   getImperfect,
   getVerb,
   inflectCourseVerb,

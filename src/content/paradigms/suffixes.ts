@@ -1,10 +1,10 @@
 import { prose } from "@/lib/course/course-text";
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { GrammaticalNumber, PersonKey } from "@/lib/morphology/parse";
 import { transliterateForm } from "@/lib/morphology/transliterate";
-import { describeFeatures } from "./agreement";
 import {
   type ArabicStem,
   addArabicSuffix,
@@ -154,7 +154,7 @@ function buildPossessiveRow(
     cardId: PLURAL_PERSONS.includes(suffix) ? pluralOwnerCardId : cardId,
     rule: {
       en: `On ${name.en}, the ending *${ending}* means “${possessive}”.`,
-      ar: `النهاية *${ending}* مع ${name.ar} ${describeFeatures({ suffix }).ar}.`,
+      ar: `النهاية *${ending}* مع ${name.ar} ${localizeParse({ suffix }).ar}.`,
     },
   };
 }
@@ -187,7 +187,7 @@ export function listPossessiveWordRows(persons: PersonKey[]): RowDefinition[] {
         },
         rule: {
           en: prose`This is ${getPossessiveWord()} “belonging to” with the ending *${ending}*, “${object}”.`,
-          ar: prose`هذه كلمة ${getPossessiveWord()} «خاصّة»، والنهاية *${ending}* ${describeFeatures({ suffix: person })}.`,
+          ar: prose`هذه كلمة ${getPossessiveWord()} «خاصّة»، والنهاية *${ending}* ${localizeParse({ suffix: person })}.`,
         },
       };
     },

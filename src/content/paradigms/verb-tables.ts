@@ -1,16 +1,15 @@
 import { type CourseText, prose } from "@/lib/course/course-text";
 import type { TableContent } from "@/lib/course/definitions";
-import type { LocalizedText } from "@/lib/locale";
-import { describeParse } from "@/lib/morphology/describe-parse";
+import { localizeParse } from "@/lib/morphology/describe-parse";
+import { getGloss } from "@/lib/morphology/entry";
 import {
-  type Parse,
   PERSON_KEYS,
   type PersonKey,
   type Tense,
 } from "@/lib/morphology/parse";
 import { HEADINGS } from "./headings";
 import { PERSON_WORDS } from "./persons";
-import { getGloss, getVerb, type VerbKey } from "./verbs";
+import { getVerb, type VerbKey } from "./verbs";
 
 const PERSON_HEADING = { en: "Person", ar: "الضمير" };
 
@@ -23,10 +22,6 @@ const KEY_CELLS: { tense: Tense; person?: PersonKey }[] = [
   { tense: "imperative" },
   { tense: "infinitive" },
 ];
-
-export function localizeParse(parse: Parse): LocalizedText {
-  return { en: describeParse(parse, "en"), ar: describeParse(parse, "ar") };
-}
 
 /** One row per person; `listCells` returns one cell per item of `headings`. */
 export function buildPersonTable(

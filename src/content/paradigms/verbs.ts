@@ -1,9 +1,7 @@
 import { getEntry } from "@/content/lexicon/lexicon";
 import { type InflectedCell, inflectCell } from "@/lib/course/word-forms";
-import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
 import type { Parse, PersonKey, Tense, VerbStem } from "@/lib/morphology/parse";
-import { getStemGloss } from "@/lib/morphology/verb/gloss";
 import type { VerbTranslation } from "./clause/types";
 
 // The example verbs of the verb topics. Their keys are part of question keys.
@@ -260,11 +258,4 @@ export function getImperfect(
   person: PersonKey = "3ms"
 ): WordForm {
   return getVerb(verb, "imperfect", { person });
-}
-
-/** For a verb, the gloss of the stem that `form` is in. */
-export function getGloss({ entry, parse }: WordForm): LocalizedText {
-  return entry.partOfSpeech === "verb" && parse.stem
-    ? getStemGloss(entry, parse.stem)
-    : entry.gloss;
 }

@@ -8,11 +8,13 @@ import {
 import type { ParadigmRow, RowDefinition } from "@/lib/course/paradigm";
 import { getForm } from "@/lib/course/word-forms";
 import type { LocalizedText } from "@/lib/locale";
-import type { LexiconEntry, WordForm } from "@/lib/morphology/entry";
-import type { Parse } from "@/lib/morphology/parse";
-import { SEYAME } from "@/lib/syriac/characters";
+import {
+  getCitationParse,
+  getGloss,
+  type LexiconEntry,
+  type WordForm,
+} from "@/lib/morphology/entry";
 import { HEADINGS } from "./headings";
-import { getGloss } from "./verbs";
 import type { VocabularyTheme } from "./vocabulary-themes";
 
 export const VOCABULARY_HEADINGS: LocalizedText[] = [
@@ -28,22 +30,6 @@ const GENDER_NOTES = {
     ar: "وهي في السريانية تُذكَّر وتؤنَّث.",
   },
 };
-
-function getCitationParse(entry: LexiconEntry): Parse {
-  switch (entry.partOfSpeech) {
-    case "verb":
-      return { stem: entry.stems[0], tense: "perfect", person: "3ms" };
-    case "noun":
-      return {
-        number: entry.lemma.includes(SEYAME) ? "plural" : "singular",
-        state: "emphatic",
-      };
-    case "adjective":
-      return { gender: "masculine", number: "singular", state: "emphatic" };
-    default:
-      return {};
-  }
-}
 
 /** The fact to memorize with the word; empty for an uninflected word. */
 function describeGrammar({ entry, parse }: WordForm): CourseText[] {

@@ -9,10 +9,10 @@ import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
 import { QUSHSHAYA, RUKKAKHA } from "@/lib/syriac/characters";
+import { insertHardSoftDots } from "@/lib/syriac/hard-soft-dots";
 import { getLetters } from "./alphabet";
 
 const VOWEL_LETTERS: Record<string, string> = { i: "ܝ", o: "ܘ", u: "ܘ" };
-const TWO_SOUND_LETTER_PATTERN = /[ܒܓܕܟܦܬ]/g;
 
 interface SoundPair {
   hard: LocalizedText;
@@ -105,12 +105,6 @@ export function listHardSoftRows(letterIds: string[]): RowDefinition[] {
   ]);
 }
 
-/** `dots` holds qushshaya or rukkakha for each letter of `form` that has two sounds. */
 export function addHardSoftDots(form: WordForm, dots: string[]): RespelledForm {
-  const remainingDots = [...dots];
-  const spelling = form.text.replace(
-    TWO_SOUND_LETTER_PATTERN,
-    (letter) => letter + (remainingDots.shift() ?? "")
-  );
-  return { source: form, spelling };
+  return { source: form, spelling: insertHardSoftDots(form.text, dots) };
 }

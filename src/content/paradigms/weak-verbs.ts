@@ -1,8 +1,9 @@
 import { prose } from "@/lib/course/course-text";
 import type { RowDefinition } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { getGloss } from "@/lib/morphology/entry";
 import { HEADINGS } from "./headings";
-import { getGloss, getVerb, type VerbKey } from "./verbs";
+import { getVerb, type VerbKey } from "./verbs";
 
 interface WeakClass {
   example: VerbKey;

@@ -8,7 +8,7 @@ import {
 } from "@/content/paradigms/alphabet";
 import { HEADINGS } from "@/content/paradigms/headings";
 import { getNoun, type NounKey } from "@/content/paradigms/words";
-import { joinTexts, prose, removeVowels } from "@/lib/course/course-text";
+import { joinTexts, prose, removeMarks } from "@/lib/course/course-text";
 import type {
   QuestionContent,
   QuestionDefinition,
@@ -211,7 +211,7 @@ function findMisreadLetter(sound: string): Misreading | undefined {
 }
 
 function buildSpellingQuestion(noun: NounKey): QuestionContent {
-  const word = removeVowels(getNoun(noun));
+  const word = removeMarks(getNoun(noun));
   const letters = [...word.spelling].flatMap((character) =>
     LETTERS.filter((letter) => letter.character === character)
   );

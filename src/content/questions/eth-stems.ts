@@ -5,13 +5,13 @@ import {
   STEM_RULES,
   VOWEL_LOSS_RULE,
 } from "@/content/paradigms/stems";
-import { localizeParse } from "@/content/paradigms/verb-tables";
 import type {
   OptionContent,
   QuestionContent,
   QuestionDefinition,
 } from "@/lib/course/definitions";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import type { VerbStem } from "@/lib/morphology/parse";
 import { listWordQuestions } from "./translations";
 import {

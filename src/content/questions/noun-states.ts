@@ -4,7 +4,6 @@ import {
   listIrregularPluralRows,
   listRegularPluralRows,
   listStateRows,
-  STATES,
   UNMARKED_FEMININES,
 } from "@/content/paradigms/noun-states";
 import { getNoun, NOUNS, type NounKey } from "@/content/paradigms/words";
@@ -20,7 +19,7 @@ import {
   markDistractorOnly,
 } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
-import type { State } from "@/lib/morphology/parse";
+import { STATES, type State } from "@/lib/morphology/parse";
 import {
   listParseQuestions,
   listPhraseQuestions,

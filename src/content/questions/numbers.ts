@@ -1,4 +1,3 @@
-import { describeFeatures } from "@/content/paradigms/agreement";
 import { HEADINGS } from "@/content/paradigms/headings";
 import {
   COUNTED_NOUNS,
@@ -23,12 +22,13 @@ import {
   markDistractorOnly,
   type RowDefinition,
 } from "@/lib/course/paradigm";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import { listWordQuestions } from "./translations";
 
 function buildCountingQuestion(counted: CountedNoun): QuestionContent {
   const { value, gender, noun, meaning } = counted;
   const rows = listCardinalRows([value - 1, value]);
-  const genderName = describeFeatures({ gender });
+  const genderName = localizeParse({ gender });
   const phrase = getCountedPhrase(counted);
   return {
     ...buildOptions(rows, `${value}-${gender}`, "form"),

@@ -15,7 +15,7 @@ import {
 import { getPerfect, getVerb } from "@/content/paradigms/verbs";
 import {
   prose,
-  removeVowels,
+  removeMarks,
   transliterateText,
 } from "@/lib/course/course-text";
 import type {
@@ -195,7 +195,7 @@ function buildSilentEndingQuestion(): QuestionContent {
 function buildUnvocalizedQuestion(): QuestionContent {
   return {
     cardId: "vowel-shift",
-    subject: removeVowels(getPerfect("write", "1cs")),
+    subject: removeMarks(getPerfect("write", "1cs")),
     instruction: {
       en: "Which vowels make this word “I wrote”?",
       ar: "أيّ تشكيل يجعل هذه الكلمة «كتبْتُ»؟",

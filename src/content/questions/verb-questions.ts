@@ -3,7 +3,7 @@ import {
   listConjugationRows,
 } from "@/content/paradigms/conjugation";
 import { PARSE_HEADINGS } from "@/content/paradigms/stems";
-import { getGloss, getVerb, type VerbKey } from "@/content/paradigms/verbs";
+import { getVerb, type VerbKey } from "@/content/paradigms/verbs";
 import { getWord } from "@/content/paradigms/words";
 import { type CourseText, joinWords, prose } from "@/lib/course/course-text";
 import type {
@@ -15,7 +15,7 @@ import {
   type RowDefinition,
 } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
-import type { WordForm } from "@/lib/morphology/entry";
+import { getGloss, type WordForm } from "@/lib/morphology/entry";
 import type { PersonKey, Tense } from "@/lib/morphology/parse";
 
 /** An inflected form whose dictionary form the learner has to find. */

@@ -5,7 +5,6 @@ import {
   THIRD_WEAK_ENDINGS,
 } from "@/content/paradigms/conjugation";
 import { listDerivationRows } from "@/content/paradigms/stems";
-import { localizeParse } from "@/content/paradigms/verb-tables";
 import type { TranslatedVerbKey } from "@/content/paradigms/verbs";
 import {
   listWeakClassRows,
@@ -15,6 +14,7 @@ import { prose } from "@/lib/course/course-text";
 import type { QuestionDefinition } from "@/lib/course/definitions";
 import { listParadigmQuestions } from "@/lib/course/paradigm";
 import type { LocalizedText } from "@/lib/locale";
+import { localizeParse } from "@/lib/morphology/describe-parse";
 import { listWordQuestions } from "./translations";
 import {
   createLookupQuestion,

@@ -1,12 +1,17 @@
 import { getLexicon } from "@/content/lexicon/lexicon";
 import { type RandomSource, shuffleItems } from "@/lib/drills/selection";
-import type { LexiconEntry, PartOfSpeech } from "@/lib/morphology/entry";
+import {
+  getCitationParse,
+  type LexiconEntry,
+  type PartOfSpeech,
+} from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
 import {
   isCombiningMark,
   SEYAME,
   stripCombiningMarks,
 } from "@/lib/syriac/characters";
+import { insertHardSoftDots } from "@/lib/syriac/hard-soft-dots";
 import {
   filterByCharacters,
   selectTargets,
@@ -25,7 +30,7 @@ import {
 } from "./lessons";
 
 const FREQUENT_WORD_COUNT = 100;
-const BEGADKEPATH_PATTERN = /[ܒܓܕܟܦܬ]/g;
+
 /** The gloss of a pronoun or a numeral describes its whole paradigm, not its lemma. */
 const EXCLUDED_PARTS_OF_SPEECH: PartOfSpeech[] = ["pronoun", "numeral", "name"];
 
@@ -36,8 +41,7 @@ function findCitationText(entry: LexiconEntry): string | undefined {
   if (entry.partOfSpeech !== "verb") {
     return entry.lemma;
   }
-  const [stem] = entry.stems;
-  return inflectEntry(entry, { stem, tense: "perfect", person: "3ms" })[0];
+  return inflectEntry(entry, getCitationParse(entry))[0];
 }
 
 /** The common words of the lexicon, most frequent first. */
@@ -69,15 +73,8 @@ function createTarget({
   en,
   ar,
 }: TypingExample): TypingTarget {
-  const remainingDots = [...dots];
-  const text = forms
-    .map((form) => form.text)
-    .join(" ")
-    .replace(
-      BEGADKEPATH_PATTERN,
-      (letter) => letter + (remainingDots.shift() ?? "")
-    );
-  return { text, meaning: { en, ar } };
+  const text = forms.map((form) => form.text).join(" ");
+  return { text: insertHardSoftDots(text, dots), meaning: { en, ar } };
 }
 
 function listCandidates(

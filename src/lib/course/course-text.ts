@@ -54,7 +54,7 @@ export function joinWords(...words: CourseText[]): CourseText {
   return joinTexts(words, " ");
 }
 
-export function removeVowels(form: WordForm): RespelledForm {
+export function removeMarks(form: WordForm): RespelledForm {
   return { source: form, spelling: stripCombiningMarks(form.text) };
 }
 

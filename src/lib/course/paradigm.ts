@@ -28,10 +28,10 @@ export interface RowDefinition {
 }
 
 /** Named after what the options show. */
-export type Direction = "meaning" | "form";
+type Direction = "meaning" | "form";
 
 /** A set of neighboring forms, each of which is a distractor for the others. */
-export interface Paradigm {
+interface Paradigm {
   cardId: string;
   createFormInstruction?: (meaning: CourseText) => CourseText;
   /** Defaults to both directions. */

@@ -1,5 +1,5 @@
 import type { Attempt } from "@/lib/schemas/drills";
-import { compareNewestFirst } from "./timestamps";
+import { compareNewestFirst } from "@/lib/timestamps";
 
 const MAX_ATTEMPTS_PER_QUESTION = 5;
 

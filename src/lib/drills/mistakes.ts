@@ -1,6 +1,6 @@
 import type { Question } from "@/lib/course/types";
 import type { Mistake, MistakeStatus } from "@/lib/schemas/drills";
-import { compareNewestFirst } from "./timestamps";
+import { compareNewestFirst } from "@/lib/timestamps";
 
 export interface MistakeFilter {
   status: MistakeStatus;

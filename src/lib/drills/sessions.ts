@@ -1,5 +1,5 @@
 import type { Session } from "@/lib/schemas/drills";
-import { compareNewestFirst } from "./timestamps";
+import { compareNewestFirst } from "@/lib/timestamps";
 
 const MAX_FINISHED_SESSION_COUNT = 100;
 // One "Drill selected" session can hold the whole course, so a session count alone does not bound the size.

@@ -1,11 +1,11 @@
-import { SEYAME } from "@/lib/syriac/characters";
+import { DOTLESS_DALATH_RISH, SEYAME } from "@/lib/syriac/characters";
 import { normalizeMarkOrder } from "@/lib/syriac/mark-order";
 
 export const MAX_WORD_LENGTH = 40;
 
 export type LookupInputError = "noSyriacLetter" | "wordTooLong";
 
-export type LookupInputResult =
+type LookupInputResult =
   | { ok: true; word: string }
   | { ok: false; error: LookupInputError };
 
@@ -22,7 +22,6 @@ const FIRST_TOKEN_PATTERN = new RegExp(TOKEN, "u");
 const ALL_TOKENS_PATTERN = new RegExp(TOKEN, "gu");
 const NON_WORD_PATTERN = new RegExp(`[^${LETTERS}${VISIBLE_MARKS}]+`, "g");
 
-const DOTLESS_DALATH_RISH = "\u0716";
 const VARIANT_LETTER_PATTERN = /[\u0714\u071C\u071E\u0724\u0727]/g;
 const STANDARD_LETTERS: Record<string, string> = {
   "\u0714": "ܓ", // Garshuni gamal

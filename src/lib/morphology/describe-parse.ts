@@ -1,12 +1,13 @@
 import type { Locale, LocalizedText } from "@/lib/locale";
-import type {
-  Gender,
-  GrammaticalNumber,
-  Parse,
-  PersonKey,
-  State,
-  Tense,
-  VerbStem,
+import {
+  type Gender,
+  type GrammaticalNumber,
+  isEthStem,
+  type Parse,
+  type PersonKey,
+  type State,
+  type Tense,
+  type VerbStem,
 } from "./parse";
 
 const STEM_NAMES: Record<VerbStem, LocalizedText> = {
@@ -34,12 +35,6 @@ const ETH_PARTICIPLE_NAME: LocalizedText = {
   en: "participle",
   ar: "اسم الفاعل",
 };
-const ETH_STEMS: VerbStem[] = [
-  "ethpeel",
-  "ethpaal",
-  "ettaphal",
-  "ethQuadriliteral",
-];
 
 const PERSON_NAMES: Record<PersonKey, LocalizedText> = {
   "3ms": { en: "third person masculine singular", ar: "للغائب" },
@@ -88,7 +83,7 @@ function describeStemAndTense({ stem, tense }: Parse, locale: Locale): string {
     return TENSE_NAMES[tense][locale];
   }
   const tenseName =
-    tense === "activeParticiple" && ETH_STEMS.includes(stem)
+    tense === "activeParticiple" && isEthStem(stem)
       ? ETH_PARTICIPLE_NAME
       : TENSE_NAMES[tense];
   return locale === "ar"
@@ -131,4 +126,8 @@ export function describeParse(parse: Parse, locale: Locale): string {
     ],
     locale
   );
+}
+
+export function localizeParse(parse: Parse): LocalizedText {
+  return { en: describeParse(parse, "en"), ar: describeParse(parse, "ar") };
 }

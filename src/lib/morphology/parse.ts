@@ -12,10 +12,14 @@ export const PERSON_KEYS = [
   "1cp",
 ] as const;
 
+export const GENDERS = ["masculine", "feminine"] as const;
+export const NUMBERS = ["singular", "plural"] as const;
+export const STATES = ["emphatic", "absolute", "construct"] as const;
+
 export type PersonKey = (typeof PERSON_KEYS)[number];
-export type Gender = "masculine" | "feminine";
-export type GrammaticalNumber = "singular" | "plural";
-export type State = "absolute" | "construct" | "emphatic";
+export type Gender = (typeof GENDERS)[number];
+export type GrammaticalNumber = (typeof NUMBERS)[number];
+export type State = (typeof STATES)[number];
 export type Proclitic = "waw" | "dalath" | "beth" | "lamadh";
 
 export type VerbStem =
@@ -52,4 +56,15 @@ export interface Parse {
   /** A possessive, prepositional or object suffix. */
   suffix?: PersonKey;
   tense?: Tense;
+}
+
+const ETH_STEMS: VerbStem[] = [
+  "ethpeel",
+  "ethpaal",
+  "ettaphal",
+  "ethQuadriliteral",
+];
+
+export function isEthStem(stem: VerbStem): boolean {
+  return ETH_STEMS.includes(stem);
 }

@@ -1,3 +1,4 @@
+import { PTHAHA, RBASA } from "@/lib/syriac/characters";
 import type { Proclitic } from "./parse";
 
 const PROCLITIC_LETTERS: Record<Proclitic, string> = {
@@ -7,8 +8,6 @@ const PROCLITIC_LETTERS: Record<Proclitic, string> = {
   lamadh: "ܠ",
 };
 
-const PTHAHA = "\u0730";
-const RBASA = "\u0736";
 /** Alaph with any vowel, or yudh with i. */
 const WEAK_INITIAL_PATTERN = /^(?:\u0710[\u0730-\u073D]|\u071D\u073A)/;
 /** The first pronounced consonant, after any silent letter, has a vowel. */

@@ -1,7 +1,7 @@
 import type { TextDirection } from "@/lib/locale";
 import { LEFT_TO_RIGHT_MARK, RIGHT_TO_LEFT_MARK } from "./characters";
 
-export interface TextRun {
+interface TextRun {
   kind: "plain" | "italic" | "syriac";
   /** The run's offset in the source text. */
   startIndex: number;

@@ -1,6 +1,6 @@
 import type { NameEntry } from "@/lib/morphology/nominal/types";
 
-export const MONTHS_NAMES: NameEntry[] = [
+export const MONTH_NAMES: NameEntry[] = [
   {
     lemma: "ܬܶܫܪܺܝܢ",
     gloss: { en: "Teshrin (October or November)", ar: "تشرين" },

@@ -1,6 +1,6 @@
 import type { NameEntry } from "@/lib/morphology/nominal/types";
 
-export const PEOPLE_NAMES: NameEntry[] = [
+export const PERSONAL_NAMES: NameEntry[] = [
   {
     lemma: "ܝܶܫܽܘܥ",
     gloss: { en: "Jesus, Joshua", ar: "يسوع، يشوع" },

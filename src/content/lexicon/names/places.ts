@@ -1,6 +1,6 @@
 import type { NameEntry } from "@/lib/morphology/nominal/types";
 
-export const PLACES_NAMES: NameEntry[] = [
+export const PLACE_NAMES: NameEntry[] = [
   {
     lemma: "ܐܽܘܪܺܫܠܶܡ",
     gloss: { en: "Jerusalem", ar: "أورشليم" },

@@ -1,6 +1,6 @@
 import type { NounEntry } from "@/lib/morphology/nominal/types";
 
-export const ANIMALS_NOUNS: NounEntry[] = [
+export const ANIMAL_NOUNS: NounEntry[] = [
   {
     lemma: "ܚܰܝܽܘܬܳܐ",
     gloss: { en: "animal", ar: "حيوان" },

@@ -1,6 +1,6 @@
 import type { NounEntry } from "@/lib/morphology/nominal/types";
 
-export const MEASURES_NOUNS: NounEntry[] = [
+export const MEASURE_NOUNS: NounEntry[] = [
   {
     lemma: "ܐܰܠܦܳܐ",
     gloss: { en: "thousand", ar: "ألف" },

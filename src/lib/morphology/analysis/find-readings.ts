@@ -1,11 +1,13 @@
 import type { WordForm } from "@/lib/morphology/entry";
-import { stripCombiningMarks } from "@/lib/syriac/characters";
+import {
+  DOTLESS_DALATH_RISH,
+  stripCombiningMarks,
+} from "@/lib/syriac/characters";
 import type { EntryIndex } from "./entry-index";
 import { findForms } from "./find-forms";
 import { getReadingCost } from "./likelihood";
 import { filterByTypedMarks } from "./typed-marks";
 
-const DOTLESS_DALATH_RISH = "\u0716";
 const MAX_DOTLESS_COUNT = 4;
 
 /** Reads each dotless letter both ways. A word with more than MAX_DOTLESS_COUNT matches nothing. */

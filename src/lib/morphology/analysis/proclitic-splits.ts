@@ -1,6 +1,6 @@
 import type { Proclitic } from "@/lib/morphology/parse";
 
-export interface ProcliticSplit {
+interface ProcliticSplit {
   /** The letters after the proclitics. */
   hostLetters: string;
   proclitics: Proclitic[];

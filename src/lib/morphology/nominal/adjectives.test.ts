@@ -1,8 +1,10 @@
-import type {
-  Gender,
-  GrammaticalNumber,
-  PersonKey,
-  State,
+import {
+  GENDERS,
+  type Gender,
+  type GrammaticalNumber,
+  NUMBERS,
+  type PersonKey,
+  type State,
 } from "@/lib/morphology/parse";
 import { inflectNominal } from "./inflect-nominal";
 import type { AdjectiveEntry } from "./types";
@@ -21,10 +23,8 @@ function createAdjective(
 
 /** Lists the textbook form of the masculine and feminine singular, then of the plurals. */
 function listAgreementForms(entry: AdjectiveEntry, state: State): string[] {
-  const genders = ["masculine", "feminine"] as const;
-  const numbers = ["singular", "plural"] as const;
-  return numbers.flatMap((number) =>
-    genders.flatMap((gender) =>
+  return NUMBERS.flatMap((number) =>
+    GENDERS.flatMap((gender) =>
       inflectNominal(entry, { gender, number, state }).slice(0, 1)
     )
   );

@@ -1,5 +1,4 @@
-import type { Parse } from "@/lib/morphology/parse";
-import { PERSON_KEYS } from "@/lib/morphology/parse";
+import { type Parse, PERSON_KEYS, STATES } from "@/lib/morphology/parse";
 import { inflectNominal } from "./inflect-nominal";
 import type { NounEntry } from "./types";
 
@@ -14,8 +13,7 @@ function createNoun(lemma: string, fields: Partial<NounEntry> = {}): NounEntry {
 }
 
 function listStates(entry: NounEntry, number: Parse["number"]): string[] {
-  const states = ["emphatic", "absolute", "construct"] as const;
-  return states.flatMap((state) => inflectNominal(entry, { number, state }));
+  return STATES.flatMap((state) => inflectNominal(entry, { number, state }));
 }
 
 const FEMININE = { gender: "feminine" } as const;

@@ -1,16 +1,11 @@
 import {
-  type Gender,
-  type GrammaticalNumber,
+  GENDERS,
+  NUMBERS,
   type Parse,
   PERSON_KEYS,
-  type State,
+  STATES,
 } from "@/lib/morphology/parse";
-import { inflectNominal } from "./inflect-nominal";
 import type { NominalEntry } from "./types";
-
-const GENDERS: Gender[] = ["masculine", "feminine"];
-const NUMBERS: GrammaticalNumber[] = ["singular", "plural"];
-const STATES: State[] = ["emphatic", "absolute", "construct"];
 
 function listSuffixParses(): Parse[] {
   return PERSON_KEYS.map((suffix) => ({ suffix }));
@@ -54,11 +49,4 @@ export function listPossibleParses(entry: NominalEntry): Parse[] {
     default:
       return [{}, ...listSuffixParses()];
   }
-}
-
-/** Lists every parse for which `inflectNominal` returns a form of `entry`. */
-export function listNominalParses(entry: NominalEntry): Parse[] {
-  return listPossibleParses(entry).filter(
-    (parse) => inflectNominal(entry, parse).length > 0
-  );
 }

@@ -1,9 +1,8 @@
+import { HBASA, ZQAPHA } from "@/lib/syriac/characters";
 import { SINGULAR_ENDINGS, type SingularClass } from "./paradigms";
 import { addEnding, findLastSyllable, removeEnding } from "./stems";
 import type { PrincipalParts } from "./types";
 
-const ZQAPHA = "\u0733";
-const HBASA = "\u073A";
 const WAW = "ܘ";
 const YUDH = "ܝ";
 const FEMININE_CLASSES: SingularClass[] = [

@@ -1,5 +1,5 @@
 import type { Parse, PersonKey, Tense, VerbStem } from "@/lib/morphology/parse";
-import { isCombiningMark } from "@/lib/syriac/characters";
+import { isCombiningMark, PTHAHA, RBASA } from "@/lib/syriac/characters";
 import { type Bases, getBases } from "./bases";
 import {
   type Ending,
@@ -48,7 +48,7 @@ function replacePrefix(
   }
   // Alaph cannot stand without a vowel: ܐܶܩܽܘܡ, and in the Aphel ܐܰܩܺܝܡ.
   if (!isCombiningMark(form.charAt(1))) {
-    return prefix + (stem === "aphel" ? "\u0730" : "\u0736") + form.slice(1);
+    return prefix + (stem === "aphel" ? PTHAHA : RBASA) + form.slice(1);
   }
   // The prefix and a radical alaph are written as one letter: ܐܺܡܰܪ.
   return prefix + form.charAt(1) + form.slice(form[2] === prefix ? 3 : 2);
@@ -129,7 +129,7 @@ function findIrregularForms(
 }
 
 /**
- * Returns the vocalised textbook form of `parse` and then its variants, or []
+ * Returns the vocalized textbook form of `parse` and then its variants, or []
  * where `entry` has no such form. Ignores `parse.proclitics`, so an infinitive
  * has no lamadh.
  */

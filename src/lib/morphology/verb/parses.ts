@@ -1,6 +1,7 @@
 import {
-  type Gender,
-  type GrammaticalNumber,
+  GENDERS,
+  isEthStem,
+  NUMBERS,
   type Parse,
   PERSON_KEYS,
   type PersonKey,
@@ -8,18 +9,16 @@ import {
   type Tense,
   type VerbStem,
 } from "@/lib/morphology/parse";
-import { isEthStem } from "./principal-parts";
 import type { VerbEntry } from "./types";
 
 const IMPERATIVE_PERSONS: PersonKey[] = ["2ms", "2fs", "2mp", "2fp"];
-const GENDERS: Gender[] = ["masculine", "feminine"];
-const NUMBERS: GrammaticalNumber[] = ["singular", "plural"];
-const STATES: State[] = ["absolute", "construct", "emphatic"];
+/** The absolute comes first, because the analyzer needs a first cell without an ending. */
+const PARTICIPLE_STATES: State[] = ["absolute", "construct", "emphatic"];
 
 const parsesByStem: Partial<Record<VerbStem, Parse[]>> = {};
 
 function listParticipleParses(stem: VerbStem, tense: Tense): Parse[] {
-  return STATES.flatMap((state) =>
+  return PARTICIPLE_STATES.flatMap((state) =>
     NUMBERS.flatMap((number) =>
       GENDERS.map((gender) => ({ stem, tense, gender, number, state }))
     )

@@ -1,4 +1,4 @@
-import type { Tense, VerbStem } from "@/lib/morphology/parse";
+import { isEthStem, type Tense, type VerbStem } from "@/lib/morphology/parse";
 import {
   FIRST_ALAPH,
   FIRST_ALAPH_IN_A,
@@ -52,19 +52,8 @@ const CLASS_PARADIGMS: Record<VerbClass, Paradigm[]> = {
   firstYudhThirdWeak: [FIRST_YUDH_THIRD_WEAK, THIRD_WEAK],
 };
 
-const ETH_STEMS: VerbStem[] = [
-  "ethpeel",
-  "ethpaal",
-  "ettaphal",
-  "ethQuadriliteral",
-];
-
 /** In a model root these letters define the class, so no other radical replaces them. */
 const WEAK_LETTERS = "ܐܘܝܢ";
-
-export function isEthStem(stem: VerbStem): boolean {
-  return ETH_STEMS.includes(stem);
-}
 
 function listAlternatives(
   parts: PrincipalPart | PrincipalPart[]
@@ -99,7 +88,7 @@ function substituteRadicals(
   return form;
 }
 
-function getStemRoot(entry: VerbEntry, stem: VerbStem): string {
+export function getStemRoot(entry: VerbEntry, stem?: VerbStem): string {
   if (stem === "quadriliteral" || stem === "ethQuadriliteral") {
     return entry.quadriliteralRoot ?? entry.root;
   }

@@ -37,9 +37,7 @@ export type PrincipalPart = string | PrincipalPartWithBases;
  * textbook form and then its variants, and is empty for a tense that the verb
  * lacks. The one participle of an Eth- stem is its `activeParticiple`.
  */
-export type PrincipalParts = Partial<
-  Record<Tense, PrincipalPart | PrincipalPart[]>
->;
+type PrincipalParts = Partial<Record<Tense, PrincipalPart | PrincipalPart[]>>;
 
 export type StemTable = Partial<Record<VerbStem, PrincipalParts>>;
 
@@ -71,7 +69,7 @@ export interface VerbEntry {
   irregularParts?: StemTable;
   /**
    * The headword in the lexica: the Peal perfect where the verb has one, and
-   * otherwise the perfect of another stem or the unvocalised root.
+   * otherwise the perfect of another stem or the unvocalized root.
    */
   lemma: string;
   partOfSpeech: "verb";

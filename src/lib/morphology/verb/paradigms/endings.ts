@@ -122,7 +122,7 @@ const WEAK_IMPERATIVE: PersonEndings = {
   "2fp": [["truncated", "ـܳܝܶܝ̈ܢ"]],
 };
 
-/** ܐܶܬܓܠܰܝ, which is also vocalised ܐܶܬܓܰܠܝ */
+/** ܐܶܬܓܠܰܝ, which is also vocalized ܐܶܬܓܰܠܝ */
 const IMPERATIVE_IN_AY: PersonEndings = {
   ...WEAK_IMPERATIVE,
   "2ms": [
