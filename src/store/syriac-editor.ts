@@ -57,6 +57,8 @@ export function createSyriacEditor(
     }
     publishState(nextState, kind);
     store.set(textAtom, nextState.text);
+    // `textAtom` may rewrite the text to its previous value, which notifies no subscriber.
+    readTextAtom();
   }
 
   function readTextAtom(): void {

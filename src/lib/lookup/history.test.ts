@@ -59,6 +59,22 @@ describe("restoreEntry", () => {
     ]);
   });
 
+  it("keeps the latest lookup when favorites fill the history", () => {
+    const [deletedEntry, ...favorites] = createEntries(500, { favorite: true });
+
+    const entries = restoreEntry([newEntry, ...favorites], deletedEntry);
+
+    expect(listIds(entries).slice(0, 2)).toEqual(["new", "entry-0"]);
+  });
+
+  it("stays within 500 entries after a lookup since the deletion", () => {
+    const [deletedEntry, ...otherEntries] = createEntries(500);
+
+    const entries = restoreEntry([newEntry, ...otherEntries], deletedEntry);
+
+    expect(entries).toHaveLength(500);
+  });
+
   it("gives the star to a lookup that was repeated since the deletion", () => {
     const deletedEntry = createEntry({ id: "old", favorite: true });
 

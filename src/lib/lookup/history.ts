@@ -80,5 +80,11 @@ export function restoreEntry(
     const favorite = repeatedEntry.favorite || deletedEntry.favorite;
     return setFavorite(entries, repeatedEntry.id, favorite);
   }
-  return sortNewestFirst(recordLookup(entries, deletedEntry));
+  // Neither the restored entry nor the latest lookup is dropped.
+  const sortedEntries = sortNewestFirst(entries);
+  return sortNewestFirst([
+    deletedEntry,
+    ...sortedEntries.slice(0, 1),
+    ...trimHistory(sortedEntries.slice(1), MAX_HISTORY_ENTRY_COUNT - 2),
+  ]);
 }
