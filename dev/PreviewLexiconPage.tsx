@@ -14,6 +14,8 @@ const SIMULATED_STATES: Record<string, LoadState> = {
   "No entry": { status: "httpError", statusCode: 404 },
   "Server error": { status: "httpError", statusCode: 503 },
   Timeout: { status: "timeout" },
+  Blocked: { status: "blocked" },
+  Crashed: { status: "crashed" },
   Unreachable: { status: "networkError" },
 };
 

@@ -96,6 +96,8 @@ defineScene("lexicon", {}, async (scene) => {
     ["No entry", "lexicon-no-entry"],
     ["Server error", "lexicon-http-error"],
     ["Timeout", "lexicon-timeout"],
+    ["Blocked", "lexicon-blocked"],
+    ["Crashed", "lexicon-crashed"],
     ["Unreachable", "lexicon-offline"],
   ]) {
     await simulateResult(name);

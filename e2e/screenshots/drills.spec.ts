@@ -116,6 +116,7 @@ defineDrillsScene(
     const rows = page.getByTestId("mistake");
 
     await pressButton("Read why, then drill them again");
+    await rows.first().waitFor();
     await captureState("mistakes");
     await pressButton("Select");
     await rows.nth(0).click();

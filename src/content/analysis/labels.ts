@@ -41,11 +41,11 @@ const PROCLITIC_MEANINGS: Record<Proclitic, LocalizedText> = {
 const RELATIVE_MEANING: LocalizedText = { en: "who, that", ar: "دال الصلة" };
 
 const POSSESSIVE_PRONOUNS: PronounTable = {
-  "3ms": { en: "his", ar: "ـهُ" },
+  "3ms": { en: "his", ar: "هاء الغائب" },
   "3fs": { en: "her", ar: "ـها" },
-  "2ms": { en: "your (masculine)", ar: "ـكَ" },
-  "2fs": { en: "your (feminine)", ar: "ـكِ" },
-  "1cs": { en: "my", ar: "ـي" },
+  "2ms": { en: "your (masculine)", ar: "كاف المخاطَب" },
+  "2fs": { en: "your (feminine)", ar: "كاف المخاطَبة" },
+  "1cs": { en: "my", ar: "ياء المتكلم" },
   "3mp": { en: "their (masculine)", ar: "ـهم" },
   "3fp": { en: "their (feminine)", ar: "ـهنّ" },
   "2mp": { en: "your (masculine plural)", ar: "ـكم" },
@@ -54,10 +54,10 @@ const POSSESSIVE_PRONOUNS: PronounTable = {
 };
 
 const OBJECT_PRONOUNS: PronounTable = {
-  "3ms": { en: "him", ar: "ـهُ" },
+  "3ms": { en: "him", ar: "هاء الغائب" },
   "3fs": { en: "her", ar: "ـها" },
-  "2ms": { en: "you (masculine)", ar: "ـكَ" },
-  "2fs": { en: "you (feminine)", ar: "ـكِ" },
+  "2ms": { en: "you (masculine)", ar: "كاف المخاطَب" },
+  "2fs": { en: "you (feminine)", ar: "كاف المخاطَبة" },
   "1cs": { en: "me", ar: "ياء المتكلم" },
   "3mp": { en: "them (masculine)", ar: "ـهم" },
   "3fp": { en: "them (feminine)", ar: "ـهنّ" },

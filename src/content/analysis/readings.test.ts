@@ -46,10 +46,10 @@ describe("describeReadings", () => {
     expect(reading).toMatchObject({ lemma: "ܙܒܰܢ", gloss: "buy" });
   });
 
-  it("gives the gloss of the reading's stem", () => {
+  it("names the stem of a meaning that the headword lacks", () => {
     const [reading] = describeReadings("ܙܰܒܶܢ", "en");
 
-    expect(reading).toMatchObject({ lemma: "ܙܒܰܢ", gloss: "sell" });
+    expect(reading).toMatchObject({ lemma: "ܙܒܰܢ", gloss: "Pael: sell" });
   });
 
   it.each([

@@ -1,5 +1,7 @@
 import type { Locale, LocalizedText } from "@/lib/locale";
-import { getGloss } from "@/lib/morphology/entry";
+import { describeParse } from "@/lib/morphology/describe-parse";
+import { getGloss, type WordForm } from "@/lib/morphology/entry";
+import { inflectEntry } from "@/lib/morphology/inflect";
 import { analyzeWord } from "./analyze-word";
 import { buildLabels, type ReadingLabel } from "./labels";
 
@@ -15,12 +17,28 @@ const MAX_CACHED_GLOSS_COUNT = 1000;
 
 const uniqueGlossCache = new Map<string, LocalizedText | null>();
 
+/** Names a stem other than the headword's, whose meaning the headword lacks: ܙܒܰܢ is "buy", and "Pael: sell". */
+function describeMeaning(form: WordForm, locale: Locale): string {
+  const gloss = getGloss(form)[locale];
+  const { stem = "peal" } = form.parse;
+  const isHeadwordStem =
+    stem === "peal" ||
+    inflectEntry(form.entry, {
+      stem,
+      tense: "perfect",
+      person: "3ms",
+    }).includes(form.entry.lemma);
+  return isHeadwordStem
+    ? gloss
+    : `${describeParse({ stem }, locale)}: ${gloss}`;
+}
+
 /** Every reading of `word` in the words of `locale`, likeliest first. */
 export function describeReadings(word: string, locale: Locale): WordReading[] {
   return analyzeWord(word).map((form) => ({
     lemma: form.entry.lemma,
     vocalizedForm: form.text,
-    gloss: getGloss(form)[locale],
+    gloss: describeMeaning(form, locale),
     labels: buildLabels(form, locale),
   }));
 }

@@ -80,8 +80,8 @@ export const ALPHABET_CARDS: CardDefinition[] = [
     title: { en: "Estrangela and Serto", ar: "الإسطرنجيلي والسرطو" },
     build: () => ({
       body: {
-        en: "Estrangela is the oldest script, and the usual one in scholarly editions. Serto is the flowing script of the western tradition. The letters and the spelling are the same in both; only the shapes differ.\n\nThese letters differ most. You can switch scripts in Settings.",
-        ar: "الإسطرنجيلي أقدم الخطوط السريانية، وهو الشائع في الطبعات العلمية. والسرطو هو الخط الليّن المستعمل في التقليد الغربي. ويتفق الخطان في الحروف والإملاء، ولا يختلفان إلا في الرسم.\n\nهذه أكثر الحروف اختلافًا. ويمكنك تبديل الخط من الإعدادات.",
+        en: "Estrangela is the oldest script, and the usual one in scholarly editions. Serto is the flowing script of the western tradition. The letters and the spelling are the same in both; only the shapes differ.\n\nThese letters differ most. The button at the top switches the whole app between them.",
+        ar: "الإسطرنجيلي أقدم الخطوط السريانية، وهو الشائع في الطبعات العلمية. والسرطو هو الخط الليّن المستعمل في التقليد الغربي. ويتفق الخطان في الحروف والإملاء، ولا يختلفان إلا في الرسم.\n\nهذه أكثر الحروف اختلافًا. والزر الذي في الأعلى يبدّل الخط في التطبيق كله.",
       },
       table: {
         headings: [
