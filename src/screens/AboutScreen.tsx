@@ -11,7 +11,7 @@ import { DirectionScope } from "@/components/ui/direction-scope";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { FONT_LICENSE_TEXT } from "@/content/font-license";
-import { SYRIAC_APP_NAME } from "@/content/identity";
+import { SYRIAC_APP_NAME } from "@/content/interface-phrases";
 import appIcon from "../../assets/images/splash-icon.png";
 
 export function AboutScreen(): ReactNode {

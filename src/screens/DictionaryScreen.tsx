@@ -8,7 +8,7 @@ import {
   useEffectEvent,
   useState,
 } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { EntryLists } from "@/components/dictionary/EntryLists";
 import { LookupField } from "@/components/dictionary/LookupField";
 import { PassageChips } from "@/components/dictionary/PassageChips";
@@ -19,6 +19,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { Button } from "@/components/ui/button";
 import { useBackHandler } from "@/hooks/use-back-handler";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { useOpenLexicon } from "@/hooks/use-open-lexicon";
 import { useSyriacEditor } from "@/hooks/use-syriac-editor";
 import { MAX_DRAFT_LENGTH } from "@/lib/schemas/draft";
@@ -29,9 +30,6 @@ import {
   validateQueryAtom,
 } from "@/store/lookup-query";
 import { selectedSourceAtom } from "@/store/sources";
-
-// Below this height the header gives way to the keyboard, so that the analysis card fits.
-const SHORT_SCREEN_HEIGHT = 650;
 
 export function DictionaryScreen({
   navigation,
@@ -44,7 +42,8 @@ export function DictionaryScreen({
   const validateQuery = useSetAtom(validateQueryAtom);
   const sourceId = useAtomValue(selectedSourceAtom).id;
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  // On a short screen the keyboard replaces the header, so that the analysis card fits.
+  const isShortScreen = useIsShortScreen();
   const sentText = route.params?.text;
 
   const closeKeyboard = useCallback(() => setIsKeyboardOpen(false), []);

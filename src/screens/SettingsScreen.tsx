@@ -15,7 +15,7 @@ import { SectionHeading } from "@/components/ui/section-heading";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { IconTile } from "@/components/ui/tile";
-import { SYRIAC_APP_NAME } from "@/content/identity";
+import { SYRIAC_APP_NAME } from "@/content/interface-phrases";
 import type { Locale } from "@/lib/locale";
 import type { StackScreenProps } from "@/navigation/routes";
 import { setDefaultLayoutAtom } from "@/store/draft";

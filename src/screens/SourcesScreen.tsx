@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/components/ui/toast";
-import { MAX_SOURCE_COUNT } from "@/lib/lookup/sources";
+import { canAddSource, MAX_SOURCE_COUNT } from "@/lib/lookup/sources";
 import type { LookupSource } from "@/lib/schemas/lookup-source";
 import type { StackScreenProps } from "@/navigation/routes";
 import { deleteSourceAtom, sourcesAtom } from "@/store/sources";
@@ -26,12 +26,12 @@ export function SourcesScreen({
   const sourceName = sourceToDelete?.name ?? "";
 
   function openNewSourceForm(): void {
-    if (sources.length >= MAX_SOURCE_COUNT) {
+    if (canAddSource(sources)) {
+      navigation.navigate("SourceForm");
+    } else {
       showErrorToast(
         t`You can keep up to ${MAX_SOURCE_COUNT} sources. Delete one to add another.`
       );
-    } else {
-      navigation.navigate("SourceForm");
     }
   }
 

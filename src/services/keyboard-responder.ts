@@ -57,7 +57,7 @@ export function createKeyboardResponder(
         }
       },
       onResponderEnd(event) {
-        // A cancelled touch also ends; only the release or termination that follows tells them apart.
+        // A canceled touch also ends; only the release or termination that follows tells them apart.
         if (event.nativeEvent.touches.length > 0) {
           endTouches(event);
         }

@@ -35,7 +35,7 @@ it("deletes every attempt, mistake and session", async () => {
   expect(screen.getByText("Mistakes (0)")).toBeOnTheScreen();
 });
 
-it("deletes nothing when it is cancelled", async () => {
+it("deletes nothing when it is canceled", async () => {
   const { storage } = await renderDrills(collections);
 
   await answerResetDialog("Cancel");

@@ -60,7 +60,7 @@ describe("on an empty draft", () => {
     expect(getDraftText()).toBe("ܐܒ");
   });
 
-  it("types only the next touch after a cancelled one", async () => {
+  it("types only the next touch after a canceled one", async () => {
     touchScreen.startTouch(getKey("alaph"));
 
     touchScreen.cancelTouches();

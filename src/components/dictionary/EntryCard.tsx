@@ -11,10 +11,7 @@ import { useLookupEntry } from "@/hooks/use-lookup-entry";
 import { useOpenLexicon } from "@/hooks/use-open-lexicon";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { formatTimestamp } from "@/lib/format-timestamp";
-import {
-  LEFT_TO_RIGHT_MARK,
-  RIGHT_TO_LEFT_MARK,
-} from "@/lib/syriac/characters";
+import { getDirectionMark } from "@/lib/syriac/text-runs";
 import { defaultSourceAtom, sourcesAtom } from "@/store/sources";
 import { FavoriteButton } from "./FavoriteButton";
 import { RowWord } from "./RowWord";
@@ -49,8 +46,7 @@ export function EntryCard({
   const gloss = findUniqueGloss(entry.word, locale);
   const time = formatTimestamp(entry.lookedUpAt, new Date(), locale);
   // `sourceName` may be written in the other direction.
-  const directionMark =
-    direction === "rtl" ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+  const directionMark = getDirectionMark(direction);
 
   const openEntry = () => openLexicon(entry.word, (source ?? defaultSource).id);
 

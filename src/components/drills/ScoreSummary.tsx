@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { SyriacText } from "@/components/syriac/SyriacText";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Text } from "@/components/ui/text";
+import { SCORE_PHRASES } from "@/content/interface-phrases";
 import { gradeScore, type SessionScore } from "@/lib/drills/results";
 import { ResultRing } from "./ResultRing";
 
@@ -18,12 +19,12 @@ export function ScoreSummary({
 }: ScoreSummaryProps): ReactNode {
   const { t } = useLingui();
   const { answeredCount, correctCount, wrongAnswers } = score;
-  // The Syriac reads "very good", "good" and "little by little".
-  const { headline, syriacHeadline } = {
-    perfect: { headline: t`Perfect score`, syriacHeadline: "ܛܳܒ ܫܰܦܺܝܪ" },
-    good: { headline: t`Well done`, syriacHeadline: "ܫܰܦܺܝܪ" },
-    low: { headline: t`Little by little`, syriacHeadline: "ܩܰܠܺܝܠ ܩܰܠܺܝܠ" },
-  }[gradeScore(score)];
+  const grade = gradeScore(score);
+  const headlines = {
+    perfect: t`Perfect score`,
+    good: t`Well done`,
+    low: t`Little by little`,
+  };
 
   return (
     <View className="px-4 pt-6">
@@ -33,10 +34,10 @@ export function ScoreSummary({
         value={`${correctCount}/${answeredCount}`}
       />
       <SyriacText align="center" aria-hidden fontSize={34} tone="primary">
-        {syriacHeadline}
+        {SCORE_PHRASES[grade]}
       </SyriacText>
       <Text className="text-center" role="heading" variant="title">
-        {headline}
+        {headlines[grade]}
       </Text>
       <Text className="pb-3 text-center" tone="muted" variant="caption">
         {topicTitle}

@@ -6,14 +6,13 @@ import { RowWord } from "@/components/dictionary/RowWord";
 import { Card } from "@/components/ui/card";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { Text } from "@/components/ui/text";
+import { SAMPLE_WORD } from "@/content/interface-phrases";
 import { buildLookupUrl } from "@/lib/lookup/url";
 import {
   type SourceFields,
   sourceFieldsSchema,
 } from "@/lib/schemas/lookup-source";
 import { stripCombiningMarks } from "@/lib/syriac/characters";
-
-const SAMPLE_WORD = "ܡܰܠܟܳܐ";
 
 /** The address that the source form's current values give for a sample word. */
 export function UrlPreview({

@@ -7,7 +7,7 @@ import { SectionHeading } from "@/components/ui/section-heading";
 import { Text } from "@/components/ui/text";
 import { getLessonTitle } from "@/content/typing/lessons";
 import { useLocale } from "@/hooks/use-locale";
-import type { LessonOutcome } from "@/lib/typing/result";
+import { isNewBestSpeed, type LessonOutcome } from "@/lib/typing/result";
 import { announceMessage } from "@/services/announcements";
 import { MissedKeyRow } from "./MissedKeyRow";
 import { StatCard } from "./StatCard";
@@ -19,8 +19,7 @@ export function LessonSummary({
 }: LessonOutcome): ReactNode {
   const { t } = useLingui();
   const locale = useLocale();
-  const isNewBest =
-    previousBestSpeed !== null && charactersPerMinute > previousBestSpeed;
+  const isNewBest = isNewBestSpeed(charactersPerMinute, previousBestSpeed);
   const announcement = t`Lesson complete, ${accuracy}% accurate`;
 
   useEffect(() => {

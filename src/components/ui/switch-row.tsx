@@ -11,7 +11,7 @@ interface SwitchRowProps {
   value: boolean;
 }
 
-/** A labelled switch. The whole row is the control, and the switch only shows its state. */
+/** A labeled switch. The whole row is the control, and the switch only shows its state. */
 export function SwitchRow({
   label,
   description,

@@ -17,7 +17,7 @@ interface TextFieldProps extends Omit<TextInputProps, "onBlur" | "onFocus"> {
   ref?: Ref<TextInput>;
 }
 
-/** A labelled form field for the system keyboard. */
+/** A labeled form field for the system keyboard. */
 export function TextField({
   label,
   hint,

@@ -11,6 +11,7 @@ import { type InflectedCell, inflectCell } from "@/lib/course/word-forms";
 import type { LocalizedText } from "@/lib/locale";
 import type { WordForm } from "@/lib/morphology/entry";
 import { GENDERS, type Gender, type Parse } from "@/lib/morphology/parse";
+import { sumNumbers } from "@/lib/numbers";
 import { MASCULINE_SINGULAR } from "./agreement";
 import { getLetters } from "./alphabet";
 import { getPlural, getWord, type NounKey } from "./words";
@@ -208,7 +209,7 @@ function buildLargerNumberRow(parts: number[]): ParadigmRow {
   );
   return {
     form: joinWords(...words),
-    meaning: String(parts.reduce((sum, value) => sum + value)),
+    meaning: String(sumNumbers(parts)),
     rule:
       parts.length > 1
         ? {

@@ -2,6 +2,8 @@ import type { Session } from "@/lib/schemas/drills";
 
 const GOOD_SCORE_RATIO = 0.7;
 
+export type ScoreGrade = "perfect" | "good" | "low";
+
 export interface WrongAnswer {
   optionIndex: number;
   questionId: string;
@@ -41,7 +43,7 @@ export function scoreSession(
 export function gradeScore({
   answeredCount,
   correctCount,
-}: SessionScore): "perfect" | "good" | "low" {
+}: SessionScore): ScoreGrade {
   if (correctCount === answeredCount) {
     return "perfect";
   }

@@ -1,3 +1,4 @@
+import { clampNumber } from "@/lib/numbers";
 import { isCombiningMark, SEYAME, UPPER_DOT } from "@/lib/syriac/characters";
 
 /** UTF-16 offsets, as a native text input reports them. */
@@ -19,7 +20,7 @@ function isInsideSurrogatePair(text: string, index: number): boolean {
 }
 
 function clampToCodepoint(text: string, index: number): number {
-  const clampedIndex = Math.min(Math.max(index, 0), text.length);
+  const clampedIndex = clampNumber(index, 0, text.length);
   return isInsideSurrogatePair(text, clampedIndex)
     ? clampedIndex + 1
     : clampedIndex;

@@ -3,7 +3,7 @@ import type { Selection } from "./editor-state";
 const SETTLE_DURATION_MS = 1000;
 
 /** Separates the user's selection events from late reports of programmatic edits. */
-export interface SelectionFilter {
+interface SelectionFilter {
   acceptEvent(selection: Selection, timeMs: number): boolean;
   recordProgrammaticSelection(selection: Selection, timeMs: number): void;
   /** A touch on the input or a native edit makes events count again. */

@@ -1,3 +1,4 @@
+import { clampNumber } from "@/lib/numbers";
 import type { GrammarProgress } from "@/lib/schemas/grammar-progress";
 
 const SWIPE_THRESHOLD = 0.3;
@@ -5,7 +6,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.2;
 
 /** A stored `cardIndex` may be past the end of a deck that has since lost cards. */
 export function clampCardIndex(cardIndex: number, cardCount: number): number {
-  return Math.max(0, Math.min(cardIndex, cardCount - 1));
+  return clampNumber(cardIndex, 0, cardCount - 1);
 }
 
 /**

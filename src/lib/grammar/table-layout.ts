@@ -1,4 +1,5 @@
 import type { ExampleTable } from "@/lib/course/types";
+import { sumNumbers } from "@/lib/numbers";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { estimateSyriacWidth, isSyriacOnly } from "@/lib/syriac/text-width";
 
@@ -67,10 +68,6 @@ function getMaxWidth(texts: string[], scriptStyle: ScriptStyle): number {
   );
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** At `minWidth` only course text wraps, and at `maxWidth` nothing does. */
 function measureColumn(
   column: Column,
@@ -94,8 +91,8 @@ function computeUnstackedLayout(
   syriacFontSize: number
 ): TableLayout | null {
   const sizes = columns.map((column) => measureColumn(column, syriacFontSize));
-  const totalMinWidth = sumValues(sizes.map(({ minWidth }) => minWidth));
-  const totalMaxWidth = sumValues(sizes.map(({ maxWidth }) => maxWidth));
+  const totalMinWidth = sumNumbers(sizes.map(({ minWidth }) => minWidth));
+  const totalMaxWidth = sumNumbers(sizes.map(({ maxWidth }) => maxWidth));
   const contentWidth = tableWidth - COLUMN_GAP * (columns.length - 1);
   if (totalMinWidth > contentWidth) {
     return null;
@@ -123,7 +120,7 @@ function computeStackedLayout(
   const syriacColumns = columns.filter(({ wordWidth }) => wordWidth > 0);
   const wordWidths = syriacColumns.map(({ wordWidth }) => wordWidth);
   const contentWidth = tableWidth - COLUMN_GAP * (syriacColumns.length - 1);
-  const sideBySideFontSize = contentWidth / sumValues(wordWidths);
+  const sideBySideFontSize = contentWidth / sumNumbers(wordWidths);
   const isStaggered = sideBySideFontSize < MIN_FONT_SIZE;
   const fontSize = isStaggered
     ? tableWidth / Math.max(...wordWidths)

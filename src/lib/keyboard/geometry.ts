@@ -1,3 +1,4 @@
+import { clampNumber, sumNumbers } from "@/lib/numbers";
 import { isSymbolPage } from "./pages";
 import type {
   Frame,
@@ -21,9 +22,7 @@ export const CAP_INSET: Point = { x: 2, y: 3 };
 /** The height depends on the window alone, so that no page or layout changes it. */
 export function getKeyboardHeight(windowHeight: number): number {
   const rowHeight = Math.round(windowHeight * ROW_TO_WINDOW_RATIO);
-  return (
-    ROW_COUNT * Math.min(Math.max(rowHeight, MIN_ROW_HEIGHT), MAX_ROW_HEIGHT)
-  );
+  return ROW_COUNT * clampNumber(rowHeight, MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
 }
 
 export function getCapSize({ width, height }: Size): Size {
@@ -58,7 +57,7 @@ function buildRows(layout: KeyboardLayout, pageIndex: number): Key[][] {
 }
 
 function sumWidthUnits(keys: Key[], row: Key[]): number {
-  return keys.reduce((sum, key) => sum + getWidthUnits(key, row), 0);
+  return sumNumbers(keys.map((key) => getWidthUnits(key, row)));
 }
 
 function getWidthUnits(key: Key, row: Key[]): number {

@@ -14,7 +14,7 @@ export interface GlyphMetrics {
   scale: number;
 }
 
-export interface GlyphPlacement extends Frame {
+interface GlyphPlacement extends Frame {
   fontSize: number;
   lineHeight: number;
 }

@@ -1,3 +1,4 @@
+import { clampNumber } from "@/lib/numbers";
 import type {
   Frame,
   KeyboardLayout,
@@ -31,10 +32,7 @@ export interface AlternateMenu {
 }
 
 function clampLeft(left: number, width: number, keyboardWidth: number): number {
-  return Math.max(
-    Math.min(left, keyboardWidth - width - EDGE_MARGIN),
-    EDGE_MARGIN
-  );
+  return clampNumber(left, EDGE_MARGIN, keyboardWidth - width - EDGE_MARGIN);
 }
 
 export function getPreviewSize(keyboardSize: Size): Size {
@@ -103,5 +101,5 @@ export function findOptionIndex(
   const index = Math.floor(
     ((x - frame.left) / frame.width) * characters.length
   );
-  return Math.min(Math.max(index, 0), characters.length - 1);
+  return clampNumber(index, 0, characters.length - 1);
 }

@@ -18,7 +18,7 @@ export interface KeyPress {
   touchId: string;
 }
 
-export interface TouchTrackerOptions {
+interface TouchTrackerOptions {
   /** Read at each touch, since the previous key may have changed the page. */
   getKeys(): PositionedKey[];
   keyboardWidth: number;

@@ -2,6 +2,10 @@ import type { LookupSource } from "@/lib/schemas/lookup-source";
 
 export const MAX_SOURCE_COUNT = 100;
 
+export function canAddSource(sources: LookupSource[]): boolean {
+  return sources.length < MAX_SOURCE_COUNT;
+}
+
 export function updateSource(
   sources: LookupSource[],
   sourceId: string,

@@ -1,3 +1,4 @@
+import { clampNumber } from "@/lib/numbers";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { estimateSyriacWidth } from "@/lib/syriac/text-width";
 import { MAX_WORD_LENGTH } from "./input";
@@ -16,5 +17,5 @@ export function fitWordFontSize(
     scriptStyle
   );
   const fontSize = Math.floor(availableWidth / width);
-  return Math.min(MAX_WORD_FONT_SIZE, Math.max(MIN_FONT_SIZE, fontSize));
+  return clampNumber(fontSize, MIN_FONT_SIZE, MAX_WORD_FONT_SIZE);
 }

@@ -15,12 +15,13 @@ export const PERSON_KEYS = [
 export const GENDERS = ["masculine", "feminine"] as const;
 export const NUMBERS = ["singular", "plural"] as const;
 export const STATES = ["emphatic", "absolute", "construct"] as const;
+export const PROCLITICS = ["waw", "dalath", "beth", "lamadh"] as const;
 
 export type PersonKey = (typeof PERSON_KEYS)[number];
 export type Gender = (typeof GENDERS)[number];
 export type GrammaticalNumber = (typeof NUMBERS)[number];
 export type State = (typeof STATES)[number];
-export type Proclitic = "waw" | "dalath" | "beth" | "lamadh";
+export type Proclitic = (typeof PROCLITICS)[number];
 
 export type VerbStem =
   | "peal"

@@ -1,7 +1,7 @@
 import { PTHAHA, RBASA } from "@/lib/syriac/characters";
 import type { Proclitic } from "./parse";
 
-const PROCLITIC_LETTERS: Record<Proclitic, string> = {
+export const PROCLITIC_LETTERS: Record<Proclitic, string> = {
   waw: "ܘ",
   dalath: "ܕ",
   beth: "ܒ",

@@ -19,6 +19,10 @@ const ITALIC_SPAN_PATTERN = new RegExp(ITALIC_SPAN, "g");
 // A word joiner keeps the hyphen of an ending such as "-at" on the line of its letters.
 const NON_BREAKING_HYPHEN = "-\u2060";
 
+export function getDirectionMark(direction: TextDirection): string {
+  return direction === "rtl" ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+}
+
 /**
  * Splits course text by font. Direction marks around every run keep the
  * punctuation between two embedded runs in the paragraph's `direction`.
@@ -27,8 +31,7 @@ export function splitTextRuns(
   text: string,
   direction: TextDirection
 ): TextRun[] {
-  const paragraphMark =
-    direction === "rtl" ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+  const paragraphMark = getDirectionMark(direction);
   const runs: TextRun[] = [];
 
   function appendRun(

@@ -1,3 +1,4 @@
+import { sumNumbers } from "@/lib/numbers";
 import type {
   KeyRecord,
   LessonRecord,
@@ -83,7 +84,7 @@ export function listWeakCharacters(
     .map(({ character }) => character);
 }
 
-export interface ProgressSummary {
+interface ProgressSummary {
   /** The mean of the completed lessons' best accuracies. */
   accuracy: number;
   completedCount: number;
@@ -97,9 +98,8 @@ export function summarizeProgress(
 ): ProgressSummary {
   const lessonRecords = lessonIds.map((id) => findLessonRecord(records, id));
   const completedRecords = lessonRecords.filter((item) => item !== undefined);
-  const accuracySum = completedRecords.reduce(
-    (sum, { bestAccuracy }) => sum + bestAccuracy,
-    0
+  const accuracySum = sumNumbers(
+    completedRecords.map(({ bestAccuracy }) => bestAccuracy)
   );
   return {
     accuracy: Math.floor(accuracySum / Math.max(completedRecords.length, 1)),

@@ -1,3 +1,4 @@
+import { sumNumbers } from "@/lib/numbers";
 import type { TypedCharacter } from "./run";
 
 const MS_PER_MINUTE = 60_000;
@@ -35,7 +36,7 @@ export function computeResult(
 ): TypingResult {
   const correctCount = typedCharacters.length;
   const missedKeys = listMissedKeys(typedCharacters);
-  const missCount = missedKeys.reduce((sum, key) => sum + key.missCount, 0);
+  const missCount = sumNumbers(missedKeys.map((key) => key.missCount));
   // The first key starts the clock, so it takes no time.
   const timedCount = correctCount - 1;
 
@@ -47,4 +48,12 @@ export function computeResult(
         : Math.round((timedCount * MS_PER_MINUTE) / elapsedMs),
     missedKeys: missedKeys.slice(0, MAX_MISSED_KEY_COUNT),
   };
+}
+
+/** The first run of a lesson has no `previousBestSpeed` to exceed. */
+export function isNewBestSpeed(
+  speed: number,
+  previousBestSpeed: number | null
+): boolean {
+  return previousBestSpeed !== null && speed > previousBestSpeed;
 }

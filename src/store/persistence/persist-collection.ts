@@ -13,7 +13,7 @@ export interface PersistenceContext {
   store: ReturnType<typeof createStore>;
 }
 
-export interface PersistedCollection {
+interface PersistedCollection {
   /** Writes a delayed change at once, and retries a failed write. */
   flushChanges(): void;
   isFullyLoaded: boolean;

@@ -1,17 +1,11 @@
-import type { Proclitic } from "@/lib/morphology/parse";
+import { PROCLITICS, type Proclitic } from "@/lib/morphology/parse";
+import { PROCLITIC_LETTERS } from "@/lib/morphology/proclitics";
 
 interface ProcliticSplit {
   /** The letters after the proclitics. */
   hostLetters: string;
   proclitics: Proclitic[];
 }
-
-const PROCLITIC_BY_LETTER: Record<string, Proclitic> = {
-  ܘ: "waw",
-  ܕ: "dalath",
-  ܒ: "beth",
-  ܠ: "lamadh",
-};
 
 const MAX_PROCLITIC_COUNT = 4;
 const MIN_HOST_LENGTH = 2;
@@ -31,7 +25,9 @@ export function listProcliticSplits(letters: string): ProcliticSplit[] {
   for (const letter of letters
     .slice(0, -MIN_HOST_LENGTH)
     .slice(0, MAX_PROCLITIC_COUNT)) {
-    const proclitic = PROCLITIC_BY_LETTER[letter];
+    const proclitic = PROCLITICS.find(
+      (name) => PROCLITIC_LETTERS[name] === letter
+    );
     if (!(proclitic && canFollow(proclitics.at(-1), proclitic))) {
       break;
     }

@@ -1,2 +1,0 @@
-/** Qanyo, "reed pen". */
-export const SYRIAC_APP_NAME = "ܩܰܢܝܳܐ";
