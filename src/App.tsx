@@ -1,5 +1,4 @@
 import "./global.css";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { i18n } from "@lingui/core";
 import { t } from "@lingui/core/macro";
 import { I18nProvider } from "@lingui/react";
@@ -15,6 +14,7 @@ import {
 } from "react-native-safe-area-context";
 import { ErrorBoundary } from "@/components/layout/ErrorBoundary";
 import { DirectionScope } from "@/components/ui/direction-scope";
+import { SheetHost } from "@/components/ui/sheet-host";
 import { showErrorToast, ToastHost } from "@/components/ui/toast";
 import { useLocale } from "@/hooks/use-locale";
 import { ServicesContext } from "@/hooks/use-services";
@@ -82,9 +82,9 @@ function AppContent({
     >
       <GestureHandlerRootView>
         <ErrorBoundary>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <RootNavigator />
-          </BottomSheetModalProvider>
+          </SheetHost>
         </ErrorBoundary>
         <ToastHost />
         <StatusBar />

@@ -5,12 +5,15 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
+import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScriptStyleScope } from "@/components/syriac/ScriptStyleScope";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useThemeColor } from "@/hooks/use-theme-color";
+import { announceMessage } from "@/services/announcements";
+import { isSheetOpenAtom } from "@/store/sheet";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -51,6 +54,7 @@ export function Sheet({
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const backgroundColor = useThemeColor("card");
+  const setIsSheetOpen = useSetAtom(isSheetOpenAtom);
   const modalRef = useRef<BottomSheetModal>(null);
   // dismiss() on a modal that is not presented blocks its next present().
   const isPresentedRef = useRef(false);
@@ -64,6 +68,14 @@ export function Sheet({
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
+
+  useEffect(() => {
+    if (isOpen) {
+      setIsSheetOpen(true);
+      announceMessage(title);
+      return () => setIsSheetOpen(false);
+    }
+  }, [isOpen, setIsSheetOpen, title]);
 
   function handleDismiss(): void {
     isPresentedRef.current = false;
@@ -87,7 +99,6 @@ export function Sheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="always">
         <View
-          aria-modal
           className="gap-2.5 px-4"
           onAccessibilityEscape={onClose}
           style={{ paddingBottom: insets.bottom + 16 }}

@@ -10,6 +10,8 @@ import { Text } from "./text";
 
 const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 7000;
+// The container has no height by default, and TalkBack skips a view outside its parent.
+const POSITIONER_STYLE = { bottom: 0 };
 
 interface ToastCardProps {
   children?: ReactNode;
@@ -39,7 +41,15 @@ function ToastCard({
 }
 
 export function ToastHost(): ReactNode {
-  return <Toaster gap={8} position="top-center" />;
+  // The full-window overlay is modal: it hides the screen from VoiceOver while a toast is shown.
+  return (
+    <Toaster
+      fullWindowOverlay={false}
+      gap={8}
+      position="top-center"
+      positionerStyle={POSITIONER_STYLE}
+    />
+  );
 }
 
 // `message` is the toast id, so that a repeated message replaces itself.
