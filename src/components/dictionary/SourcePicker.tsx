@@ -6,7 +6,6 @@ import { SourceRadio } from "@/components/sources/SourceRadio";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -66,11 +65,10 @@ export const SourcePicker = memo(function SourcePicker(): ReactNode {
           >
             <SourceRadio
               isChecked={source === selectedSource}
+              isDefault={source === defaultSource}
               onPress={() => selectSource(source.id)}
               source={source}
-            >
-              {source === defaultSource ? <Pill label={t`Default`} /> : null}
-            </SourceRadio>
+            />
           </Card>
         ))}
         <Button

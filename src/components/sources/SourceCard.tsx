@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
-import { Pill } from "@/components/ui/pill";
 import { showErrorToast } from "@/components/ui/toast";
 import { isLastVisibleSource } from "@/lib/lookup/sources";
 import type { LookupSource } from "@/lib/schemas/lookup-source";
@@ -58,12 +57,10 @@ export function SourceCard({
       <SourceRadio
         hint={t`Makes this the default source`}
         isChecked={isDefault}
+        isDefault={isDefault}
         onPress={() => setDefaultSource(id)}
         source={source}
-      >
-        {isDefault ? <Pill label={t`Default`} /> : null}
-        {hidden ? <Pill label={t`Hidden`} tone="muted" /> : null}
-      </SourceRadio>
+      />
       <View className="flex-row border-border border-t px-1">
         <IconButton
           color="muted-foreground"

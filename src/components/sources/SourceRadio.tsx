@@ -1,18 +1,19 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RichText } from "@/components/syriac/RichText";
 import { Icon } from "@/components/ui/icon";
+import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { getHost } from "@/lib/lookup/template";
 import type { LookupSource } from "@/lib/schemas/lookup-source";
 
 interface SourceRadioProps {
-  /** Rendered at the end of the row. */
-  children?: ReactNode;
   /** The accessibility hint. */
   hint?: string;
   isChecked: boolean;
+  isDefault: boolean;
   onPress: () => void;
   source: LookupSource;
 }
@@ -20,15 +21,21 @@ interface SourceRadioProps {
 export function SourceRadio({
   source,
   isChecked,
+  isDefault,
   hint,
   onPress,
-  children,
 }: SourceRadioProps): ReactNode {
+  const { t } = useLingui();
+  const host = getHost(source.urlTemplate);
+  const hiddenLabel = source.hidden ? t`Hidden` : null;
+  const statusLabel = isDefault ? t`Default` : hiddenLabel;
+
   return (
     <Touchable
       accessibilityHint={hint}
       aria-checked={isChecked}
       aria-label={source.name}
+      aria-valuetext={[host, statusLabel].filter(Boolean).join(", ")}
       className="flex-row items-center gap-3 px-3.5 py-3"
       onPress={onPress}
       role="radio"
@@ -43,10 +50,12 @@ export function SourceRadio({
           {source.name}
         </RichText>
         <Text numberOfLines={1} tone="muted" variant="caption">
-          {getHost(source.urlTemplate)}
+          {host}
         </Text>
       </View>
-      {children}
+      {statusLabel ? (
+        <Pill label={statusLabel} tone={isDefault ? "primary" : "muted"} />
+      ) : null}
     </Touchable>
   );
 }
