@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ScoreSummary } from "@/components/drills/ScoreSummary";
 import { WrongAnswerRow } from "@/components/drills/WrongAnswerRow";
 import { Screen } from "@/components/layout/Screen";
@@ -32,7 +32,12 @@ export function SessionResultScreen({
     <Screen>
       <DoubleTapGuard className="flex-1">
         {score.wrongAnswers.length === 0 ? (
-          <View className="flex-1 justify-center">{summary}</View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="grow justify-center"
+          >
+            {summary}
+          </ScrollView>
         ) : (
           <FlashList
             data={score.wrongAnswers}

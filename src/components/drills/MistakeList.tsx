@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
 import type { Mistake, MistakeStatus } from "@/lib/schemas/drills";
@@ -8,6 +9,31 @@ import { MistakeRow } from "./MistakeRow";
 
 // FlashList would otherwise hold its scroll position and hide a row that moves to the top.
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+function NoMistakes({ status }: { status: MistakeStatus }): ReactNode {
+  const { t } = useLingui();
+
+  if (status === "open") {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        message={t`No mistakes — nice work.`}
+        tone="success"
+      >
+        <Text className="-mt-2 text-center" tone="muted">
+          {t`Drill a topic, and any question you miss will wait here.`}
+        </Text>
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon="ribbon-outline" message={t`Nothing mastered yet.`}>
+      <Text className="-mt-2 text-center" tone="muted">
+        {t`Once you are sure of an open mistake, mark it mastered.`}
+      </Text>
+    </EmptyState>
+  );
+}
 
 interface MistakeListProps {
   mistakes: Mistake[];
@@ -23,28 +49,11 @@ export function MistakeList({
   status,
   onToggle,
 }: MistakeListProps): ReactNode {
-  const { t } = useLingui();
-
-  if (mistakes.length === 0 && status === "open") {
-    return (
-      <EmptyState
-        icon="checkmark-done"
-        message={t`No mistakes — nice work.`}
-        tone="success"
-      >
-        <Text className="-mt-2 text-center" tone="muted">
-          {t`Drill a topic, and any question you miss will wait here.`}
-        </Text>
-      </EmptyState>
-    );
-  }
   if (mistakes.length === 0) {
     return (
-      <EmptyState icon="ribbon-outline" message={t`Nothing mastered yet.`}>
-        <Text className="-mt-2 text-center" tone="muted">
-          {t`Once you are sure of an open mistake, mark it mastered.`}
-        </Text>
-      </EmptyState>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <NoMistakes status={status} />
+      </ScrollView>
     );
   }
   return (
