@@ -14,6 +14,8 @@ const STALL_TIMEOUT_MS = 15_000;
 const READABLE_PROGRESS = 0.7;
 // A URL outside the whitelist would open in another app, without the request callback.
 const ALL_ORIGINS = ["*"];
+// Safari's rate. Without one, iOS stops a fling at once; Android accepts only a number.
+const DECELERATION_RATE = 0.998;
 
 // A page without a viewport tag is laid out at desktop width.
 const ADD_VIEWPORT_SCRIPT = `
@@ -105,6 +107,7 @@ export function LexiconWebView({
   return (
     <WebView
       allowsLinkPreview={false}
+      decelerationRate={DECELERATION_RATE}
       incognito
       injectedJavaScript={ADD_VIEWPORT_SCRIPT}
       onContentProcessDidTerminate={reportCrash}

@@ -51,7 +51,7 @@ const WordChip = memo(function WordChip({
 });
 
 interface PassageChipsProps {
-  /** Collapses the row without unmounting it, so that it keeps its scroll offset. */
+  /** Hides the row without unmounting or resizing it, so that it keeps its scroll offset. */
   isHidden: boolean;
 }
 
@@ -75,8 +75,8 @@ export function PassageChips({ isHidden }: PassageChipsProps): ReactNode {
     <DirectionScope
       aria-hidden={isHidden}
       className={mergeClassNames(
-        "flex-row items-center overflow-hidden ps-1.5",
-        isHidden ? "h-0" : "pt-2.5"
+        "flex-row items-center ps-1.5 pt-2.5",
+        isHidden && "pointer-events-none absolute inset-x-0 opacity-0"
       )}
       direction="ltr"
     >

@@ -8,8 +8,9 @@ import type { PositionedKey } from "@/lib/keyboard/types";
 
 const ACTIVATE_ACTION = "activate";
 
+// A `shadow-` class adds four transparent shadows, and iOS draws each as a masked layer.
 const capVariants = cva(
-  "absolute items-center justify-center rounded-[7px] shadow-[0_1px_0_rgba(13,17,38,0.22)]",
+  "absolute items-center justify-center rounded-[7px] [box-shadow:0_1px_0_rgba(13,17,38,0.22)]",
   {
     variants: {
       variant: {
