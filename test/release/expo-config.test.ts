@@ -24,7 +24,7 @@ it("turns Android backup off", () => {
   expect(application.$["android:allowBackup"]).toBe("false");
 });
 
-it("requests only the internet and vibration permissions on Android", () => {
+it("adds only the internet and vibration permissions on Android", () => {
   const permissionNames = manifest["uses-permission"]
     .filter(({ $ }) => $["tools:node"] !== "remove")
     .map(({ $ }) => $["android:name"]);
@@ -33,6 +33,15 @@ it("requests only the internet and vibration permissions on Android", () => {
     "android.permission.INTERNET",
     "android.permission.VIBRATE",
   ]);
+});
+
+it("removes the Wi-Fi permission that NetInfo's manifest requests", () => {
+  expect(manifest["uses-permission"]).toContainEqual({
+    $: {
+      "android:name": "android.permission.ACCESS_WIFI_STATE",
+      "tools:node": "remove",
+    },
+  });
 });
 
 it("opts out of Android WebView metrics", () => {
