@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type Atom, useStore } from "jotai";
-import { useCallback, useState } from "react";
+import { startTransition, useCallback, useState } from "react";
 
 /**
  * Like `useAtomValue`, but subscribes only while the screen has focus, so that
@@ -13,7 +13,8 @@ export function useFocusedAtomValue<T>(sourceAtom: Atom<T>): T {
 
   useFocusEffect(
     useCallback(() => {
-      setValue(store.get(sourceAtom));
+      // A transition keeps this update from delaying the navigation that caused it.
+      startTransition(() => setValue(store.get(sourceAtom)));
       return store.sub(sourceAtom, () => {
         // The blur event that ends the subscription comes one render after `navigate`.
         if (navigation.isFocused()) {

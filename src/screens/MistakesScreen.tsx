@@ -8,6 +8,7 @@ import { SelectionBar } from "@/components/drills/SelectionBar";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Button } from "@/components/ui/button";
+import { DeferredMount } from "@/components/ui/deferred-mount";
 import { showSuccessToast } from "@/components/ui/toast";
 import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useMultiSelect } from "@/hooks/use-multi-select";
@@ -61,13 +62,15 @@ export function MistakesScreen(): ReactNode {
         mistakes={mistakes}
         onChange={setFilter}
       />
-      <MistakeList
-        key={`${filter.status}/${filter.topicId}`}
-        mistakes={listedMistakes}
-        onToggle={toggleId}
-        selectedIds={selectedIds}
-        status={filter.status}
-      />
+      <DeferredMount>
+        <MistakeList
+          key={`${filter.status}/${filter.topicId}`}
+          mistakes={listedMistakes}
+          onToggle={toggleId}
+          selectedIds={selectedIds}
+          status={filter.status}
+        />
+      </DeferredMount>
       {selectedIds && listedIds.length > 0 ? (
         <SelectionBar
           isAllSelected={isAllSelected}

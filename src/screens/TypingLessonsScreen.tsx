@@ -8,6 +8,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { LessonCard } from "@/components/typing/LessonCard";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { DeferredMount } from "@/components/ui/deferred-mount";
 import { LinkCard } from "@/components/ui/link-card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SectionHeading } from "@/components/ui/section-heading";
@@ -73,15 +74,17 @@ export function TypingLessonsScreen({
         <SectionHeading title={t`Keyboard layout`} />
         <LayoutSwitch onChange={setLayoutId} value={layoutId} />
         <SectionHeading title={t`Lessons`} />
-        {TYPING_LESSONS.map((lesson, lessonIndex) => (
-          <LessonCard
-            key={lesson.id}
-            lesson={lesson}
-            lessonNumber={lessonIndex + 1}
-            onPress={() => openLesson(lesson.id)}
-            record={findLessonRecord(records, lesson.id)}
-          />
-        ))}
+        <DeferredMount>
+          {TYPING_LESSONS.map((lesson, lessonIndex) => (
+            <LessonCard
+              key={lesson.id}
+              lesson={lesson}
+              lessonNumber={lessonIndex + 1}
+              onPress={() => openLesson(lesson.id)}
+              record={findLessonRecord(records, lesson.id)}
+            />
+          ))}
+        </DeferredMount>
       </ScrollView>
       {nextLesson ? (
         <View className="border-border border-t px-4 py-3">

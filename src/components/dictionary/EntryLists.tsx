@@ -2,7 +2,14 @@ import { useLingui } from "@lingui/react/macro";
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
-import { memo, type ReactNode, useRef, useState } from "react";
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from "react";
 import { ScrollView, View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -27,8 +34,18 @@ export const EntryLists = memo(function EntryLists({
   const { t } = useLingui();
   const listRef = useRef<FlashListRef<string>>(null);
   const [listName, setListName] = useState<ListName>("history");
-  const isFavorites = listName === "favorites";
-  const entryIds = useAtomValue(isFavorites ? favoriteIdsAtom : historyIdsAtom);
+  // The list follows a tap or a lookup in a deferred render: it lays out thousands of rows.
+  const displayedListName = useDeferredValue(listName);
+  const isFavorites = displayedListName === "favorites";
+  const entryIds = useDeferredValue(
+    useAtomValue(isFavorites ? favoriteIdsAtom : historyIdsAtom)
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: string }) => (
+      <EntryRow entryId={item} isInFavoritesList={isFavorites} />
+    ),
+    [isFavorites]
+  );
   const emptyMessage = isFavorites
     ? t`Star a word to keep it here.`
     : t`No lookups yet — type a word above.`;
@@ -73,16 +90,14 @@ export const EntryLists = memo(function EntryLists({
       ) : (
         <FlashList
           data={entryIds}
-          key={listName}
+          key={displayedListName}
           keyboardShouldPersistTaps="always"
           keyExtractor={(entryId) => entryId}
           // A new entry at the top must come into view.
           maintainVisibleContentPosition={{ disabled: true }}
           onScrollBeginDrag={onInteraction}
           ref={listRef}
-          renderItem={({ item }) => (
-            <EntryRow entryId={item} isInFavoritesList={isFavorites} />
-          )}
+          renderItem={renderRow}
         />
       )}
     </>

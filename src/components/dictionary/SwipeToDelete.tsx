@@ -44,13 +44,16 @@ export function SwipeToDelete({
     swipeableRef.current?.close();
   }
 
+  // Swipeable measures the action when a swipe starts, so its container is always mounted.
   function renderAction(): ReactNode {
     return (
       <DirectionScope aria-hidden className="flex-1" direction={direction}>
-        <View className="flex-1 flex-row items-center justify-end gap-2 rounded-card bg-destructive px-4">
-          <Text tone="onPrimary" variant="label">{t`Delete`}</Text>
-          <Icon color="primary-foreground" name="trash-outline" />
-        </View>
+        {isSwiping ? (
+          <View className="flex-1 flex-row items-center justify-end gap-2 rounded-card bg-destructive px-4">
+            <Text tone="onPrimary" variant="label">{t`Delete`}</Text>
+            <Icon color="primary-foreground" name="trash-outline" />
+          </View>
+        ) : null}
       </DirectionScope>
     );
   }
