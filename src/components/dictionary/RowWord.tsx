@@ -1,11 +1,10 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { SyriacText } from "@/components/syriac/SyriacText";
 import type { TextProps } from "@/components/ui/text";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { useTextWidth } from "@/hooks/use-text-width";
 import { fitWordFontSize } from "@/lib/lookup/word-size";
-import { scriptStyleAtom } from "@/store/settings";
 
 // The gutters, a button, the word's padding and the narrowest useful text beside it.
 const RESERVED_WIDTH = 190;
@@ -16,7 +15,7 @@ interface RowWordProps extends Pick<TextProps, "role" | "tone"> {
 
 /** A Syriac word at the end of a row. The text before it must be able to shrink. */
 export function RowWord({ word, ...textProps }: RowWordProps): ReactNode {
-  const scriptStyle = useAtomValue(scriptStyleAtom);
+  const scriptStyle = useScriptStyle();
   const availableWidth = useTextWidth(RESERVED_WIDTH);
 
   return (

@@ -1,10 +1,9 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CourseText } from "@/components/syriac/CourseText";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useTextWidth } from "@/hooks/use-text-width";
 import { estimateSyriacWidth } from "@/lib/syriac/text-width";
-import { scriptStyleAtom } from "@/store/settings";
 
 /** The screen's gutters, and the row's padding, icon and gaps. */
 const HORIZONTAL_INSET = 108;
@@ -22,7 +21,7 @@ export function QuestionSummary({
   syriacText,
   children,
 }: QuestionSummaryProps): ReactNode {
-  const scriptStyle = useAtomValue(scriptStyleAtom);
+  const scriptStyle = useScriptStyle();
   const rowWidth = useTextWidth(HORIZONTAL_INSET);
 
   if (syriacText === null) {

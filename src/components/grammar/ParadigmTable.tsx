@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import {
@@ -8,13 +7,13 @@ import {
 } from "@/components/syriac/CourseText";
 import { RichText } from "@/components/syriac/RichText";
 import { mergeClassNames } from "@/components/ui/class-names";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { MAX_FITTED_FONT_SCALE, useTextWidth } from "@/hooks/use-text-width";
 import type { ExampleTable, GrammarCard } from "@/lib/course/types";
 import { COLUMN_GAP, computeTableLayout } from "@/lib/grammar/table-layout";
 import type { TextDirection } from "@/lib/locale";
 import { isSyriacOnly } from "@/lib/syriac/text-width";
-import { scriptStyleAtom } from "@/store/settings";
 import { Transliteration } from "./Transliteration";
 
 /** The screen's gutters and the card's padding and border. */
@@ -54,7 +53,7 @@ export function ParadigmTable({
   const layout = computeTableLayout(
     content,
     useTextWidth(HORIZONTAL_INSET),
-    useAtomValue(scriptStyleAtom)
+    useScriptStyle()
   );
   const columns = layout.columns.map((column, position) => ({
     ...column,

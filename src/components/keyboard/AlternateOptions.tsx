@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { AlternateMenu } from "@/lib/keyboard/popups";
-import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { KeyGlyph } from "./KeyGlyph";
 
 export const POPUP_CLASS_NAME =
@@ -9,12 +8,10 @@ export const POPUP_CLASS_NAME =
 
 interface AlternateOptionsProps {
   menu: AlternateMenu;
-  scriptStyle: ScriptStyle;
 }
 
 export function AlternateOptions({
   menu: { characters, frame, selectedIndex },
-  scriptStyle,
 }: AlternateOptionsProps): ReactNode {
   const size = { width: frame.width / characters.length, height: frame.height };
 
@@ -29,7 +26,6 @@ export function AlternateOptions({
           <KeyGlyph
             capSize={size}
             character={character}
-            scriptStyle={scriptStyle}
             tone={index === selectedIndex ? "onPrimary" : "default"}
           />
         </View>

@@ -9,7 +9,6 @@ import type { PositionedKey } from "@/lib/keyboard/types";
 import type { Locale } from "@/lib/locale";
 import type { LayoutId } from "@/lib/schemas/settings";
 import { containsSyriacLetter, isCombiningMark } from "@/lib/syriac/characters";
-import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { KeyButton } from "./KeyButton";
 import { KeyGlyph } from "./KeyGlyph";
 
@@ -56,7 +55,6 @@ interface CharacterKeyProps {
   layoutId: LayoutId;
   locale: Locale;
   positionedKey: Extract<PositionedKey, { kind: "character" }>;
-  scriptStyle: ScriptStyle;
 }
 
 export const CharacterKey = memo(function CharacterKey({
@@ -64,7 +62,6 @@ export const CharacterKey = memo(function CharacterKey({
   actions,
   layoutId,
   locale,
-  scriptStyle,
   isHighlighted,
 }: CharacterKeyProps): ReactNode {
   const { codepoint, longPress } = positionedKey.definition;
@@ -105,7 +102,6 @@ export const CharacterKey = memo(function CharacterKey({
         hasCaptionInset={
           restingVariant === "mark" || containsSyriacLetter(codepoint)
         }
-        scriptStyle={scriptStyle}
         tone={GLYPH_TONES[variant]}
       />
       {longPress.length > 0 ? (

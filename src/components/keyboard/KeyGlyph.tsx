@@ -3,9 +3,9 @@ import { Text } from "react-native";
 import { getSyriacFontStyle } from "@/components/syriac/font-style";
 import { getGlyphMetrics } from "@/content/layouts/glyph-metrics";
 import { getKeyLabel } from "@/content/layouts/key-labels";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { positionGlyph } from "@/lib/keyboard/glyph-placement";
 import type { Size } from "@/lib/keyboard/types";
-import type { ScriptStyle } from "@/lib/syriac/script-style";
 
 const TONE_CLASS_NAMES = {
   default: "absolute text-center text-foreground",
@@ -18,18 +18,17 @@ interface KeyGlyphProps {
   capSize: Size;
   character: string;
   hasCaptionInset?: boolean;
-  scriptStyle: ScriptStyle;
   tone?: keyof typeof TONE_CLASS_NAMES;
 }
 
 /** The key label of `character`, with its ink centered in the parent view. */
 export function KeyGlyph({
   character,
-  scriptStyle,
   capSize,
   hasCaptionInset = false,
   tone = "default",
 }: KeyGlyphProps): ReactNode {
+  const scriptStyle = useScriptStyle();
   const metrics = getGlyphMetrics(character, scriptStyle);
   const placement = positionGlyph(metrics, capSize, hasCaptionInset);
 

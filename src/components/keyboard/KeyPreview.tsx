@@ -4,31 +4,25 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from "react-native-reanimated";
+import { ScriptStyleContext, useScriptStyle } from "@/hooks/use-script-style";
 import type { PreviewPosition } from "@/lib/keyboard/popups";
 import type { KeyboardLayout, KeyDef, Size } from "@/lib/keyboard/types";
-import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { POPUP_CLASS_NAME } from "./AlternateOptions";
 import { KeyGlyph } from "./KeyGlyph";
 
 interface GlyphRowProps extends Size {
   page: KeyDef[];
-  scriptStyle: ScriptStyle;
 }
 
 const GlyphRow = memo(function GlyphRow({
   page,
-  scriptStyle,
   ...size
 }: GlyphRowProps): ReactNode {
   return (
     <View className="flex-row">
       {page.map(({ codepoint }) => (
         <View key={codepoint} style={size}>
-          <KeyGlyph
-            capSize={size}
-            character={codepoint}
-            scriptStyle={scriptStyle}
-          />
+          <KeyGlyph capSize={size} character={codepoint} />
         </View>
       ))}
     </View>
@@ -39,7 +33,6 @@ interface KeyPreviewProps {
   layout: KeyboardLayout;
   pageIndex: number;
   position: SharedValue<PreviewPosition | null>;
-  scriptStyle: ScriptStyle;
   size: Size;
 }
 
@@ -51,7 +44,6 @@ export function KeyPreview({
   layout,
   pageIndex,
   position,
-  scriptStyle,
   size: { width, height },
 }: KeyPreviewProps): ReactNode {
   const [visitedPageCount, setVisitedPageCount] = useState(1);
@@ -60,7 +52,7 @@ export function KeyPreview({
   }
   // The keys of a page are drawn before its row of the sheet.
   const rowCount = useDeferredValue(visitedPageCount, 0);
-  const sheetScriptStyle = useDeferredValue(scriptStyle);
+  const sheetScriptStyle = useDeferredValue(useScriptStyle());
 
   const windowStyle = useAnimatedStyle(() => ({
     opacity: position.get() ? 1 : 0,
@@ -90,15 +82,16 @@ export function KeyPreview({
         style={{ width, height, overflow: "hidden" }}
       >
         <Animated.View style={sheetStyle}>
-          {layout.pages.slice(0, rowCount).map((page) => (
-            <GlyphRow
-              height={height}
-              key={page[0]?.codepoint}
-              page={page}
-              scriptStyle={sheetScriptStyle}
-              width={width}
-            />
-          ))}
+          <ScriptStyleContext value={sheetScriptStyle}>
+            {layout.pages.slice(0, rowCount).map((page) => (
+              <GlyphRow
+                height={height}
+                key={page[0]?.codepoint}
+                page={page}
+                width={width}
+              />
+            ))}
+          </ScriptStyleContext>
         </Animated.View>
       </View>
     </Animated.View>

@@ -19,7 +19,6 @@ import {
   type PreviewPosition,
 } from "@/lib/keyboard/popups";
 import type { Frame, KeyboardLayout, Size } from "@/lib/keyboard/types";
-import type { ScriptStyle } from "@/lib/syriac/script-style";
 import { AlternateOptions } from "./AlternateOptions";
 import { KeyPreview } from "./KeyPreview";
 
@@ -36,14 +35,12 @@ interface PressOverlayProps extends Size {
   layout: KeyboardLayout;
   pageIndex: number;
   ref: Ref<PressDisplay>;
-  scriptStyle: ScriptStyle;
 }
 
 /** Draws the current press above the keys: a preview, a shade where there is no glyph, or the alternates. */
 export const PressOverlay = memo(function PressOverlay({
   layout,
   pageIndex,
-  scriptStyle,
   ref,
   ...keyboardSize
 }: PressOverlayProps): ReactNode {
@@ -77,10 +74,9 @@ export const PressOverlay = memo(function PressOverlay({
         layout={layout}
         pageIndex={pageIndex}
         position={previewPosition}
-        scriptStyle={scriptStyle}
         size={getPreviewSize(keyboardSize)}
       />
-      {menu ? <AlternateOptions menu={menu} scriptStyle={scriptStyle} /> : null}
+      {menu ? <AlternateOptions menu={menu} /> : null}
     </>
   );
 });

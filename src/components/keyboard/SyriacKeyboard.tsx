@@ -12,7 +12,6 @@ import { getKeyboardHeight } from "@/lib/keyboard/geometry";
 import { findNextKey, getKeyId } from "@/lib/keyboard/pages";
 import type { KeyboardLayout, Size } from "@/lib/keyboard/types";
 import { activeLayoutIdAtom } from "@/store/draft";
-import { scriptStyleAtom } from "@/store/settings";
 import { CharacterKey } from "./CharacterKey";
 import { FunctionKey } from "./FunctionKey";
 import { PressOverlay } from "./PressOverlay";
@@ -34,7 +33,6 @@ function KeyGrid({
   ...callbacks
 }: KeyGridProps): ReactNode {
   const locale = useLocale();
-  const scriptStyle = useAtomValue(scriptStyleAtom);
   const { keys, pageState, actions, responderProps, pressDisplayRef } =
     useKeyboardController(layout, size, callbacks);
   const highlightedKeyId =
@@ -53,7 +51,6 @@ function KeyGrid({
             layoutId={layout.id}
             locale={locale}
             positionedKey={key}
-            scriptStyle={scriptStyle}
           />
         ) : (
           <FunctionKey
@@ -72,7 +69,6 @@ function KeyGrid({
         layout={layout}
         pageIndex={pageState.pageIndex}
         ref={pressDisplayRef}
-        scriptStyle={scriptStyle}
       />
     </View>
   );

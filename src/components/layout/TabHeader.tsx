@@ -1,12 +1,16 @@
 import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { ScriptSwitch } from "@/components/syriac/ScriptSwitch";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 
-export function TabHeader({ title }: { title: string }): ReactNode {
+export const TabHeader = memo(function TabHeader({
+  title,
+}: {
+  title: string;
+}): ReactNode {
   const { t } = useLingui();
   const navigation = useNavigation();
 
@@ -31,4 +35,4 @@ export function TabHeader({ title }: { title: string }): ReactNode {
       />
     </View>
   );
-}
+});

@@ -1,8 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { scriptStyleAtom, updateSettingsAtom } from "@/store/settings";
+import { useScriptStyle } from "@/hooks/use-script-style";
+import { updateSettingsAtom } from "@/store/settings";
 
 export function ScriptSwitch(): ReactNode {
   const { t } = useLingui();
@@ -16,7 +17,7 @@ export function ScriptSwitch(): ReactNode {
         { value: "serto", label: t`Serto` },
         { value: "estrangela", label: t`Estrangela` },
       ]}
-      value={useAtomValue(scriptStyleAtom)}
+      value={useScriptStyle()}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
 import {
   type ComponentPropsWithRef,
   type ReactNode,
@@ -13,12 +12,12 @@ import {
 import { Platform, TextInput, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/components/ui/toast";
+import { useScriptStyle } from "@/hooks/use-script-style";
 import { useServices } from "@/hooks/use-services";
 import { useTextDirection } from "@/hooks/use-text-direction";
 import { useThemeColor } from "@/hooks/use-theme-color";
 import { createSelectionFilter } from "@/lib/editor/selection-filter";
 import type { ScriptStyle } from "@/lib/syriac/script-style";
-import { scriptStyleAtom } from "@/store/settings";
 import type { SyriacEditor } from "@/store/syriac-editor";
 import { getSyriacFontStyle } from "./font-style";
 
@@ -210,7 +209,7 @@ function ScriptInput({
 
 /** The text input of every screen that takes Syriac. It never opens the system keyboard. */
 export function SyriacInput(props: SyriacInputProps): ReactNode {
-  const scriptStyle = useAtomValue(scriptStyleAtom);
+  const scriptStyle = useScriptStyle();
 
   // iOS may not redraw an input whose font has changed.
   return <ScriptInput key={scriptStyle} scriptStyle={scriptStyle} {...props} />;

@@ -1,6 +1,5 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyGlyph } from "@/components/keyboard/KeyGlyph";
@@ -9,7 +8,6 @@ import { Text } from "@/components/ui/text";
 import { getCharacterName } from "@/content/layouts/character-names";
 import { useLocale } from "@/hooks/use-locale";
 import type { TypedCharacter } from "@/lib/typing/run";
-import { scriptStyleAtom } from "@/store/settings";
 
 const CAP_SIZE = { width: 44, height: 48 };
 
@@ -19,7 +17,6 @@ export function MissedKeyRow({
 }: TypedCharacter): ReactNode {
   const { t } = useLingui();
   const locale = useLocale();
-  const scriptStyle = useAtomValue(scriptStyleAtom);
 
   return (
     <View accessible className="flex-row items-center gap-3">
@@ -29,11 +26,7 @@ export function MissedKeyRow({
         direction="ltr"
         style={CAP_SIZE}
       >
-        <KeyGlyph
-          capSize={CAP_SIZE}
-          character={character}
-          scriptStyle={scriptStyle}
-        />
+        <KeyGlyph capSize={CAP_SIZE} character={character} />
       </DirectionScope>
       <Text className="flex-1" variant="label">
         {getCharacterName(character)[locale]}
