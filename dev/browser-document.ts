@@ -1,7 +1,7 @@
 import { i18n } from "@lingui/core";
 
-// A phone swaps `left` and `right` text alignment in a right-to-left layout, and
-// draws no focus outline or resize handle on a text input.
+// A phone swaps `left` and `right` text alignment in a right-to-left layout, draws no
+// focus outline or resize handle on a text input, and keeps the layout of a covered screen.
 const PHONE_STYLES = `
 [dir="ltr"] { --start-edge: left; --end-edge: right; }
 [dir="rtl"] { --start-edge: right; --end-edge: left; }
@@ -9,6 +9,7 @@ div.text-left, h1.text-left { text-align: var(--start-edge); }
 div.text-right, h1.text-right { text-align: var(--end-edge); }
 input:focus, textarea:focus { outline: none; }
 textarea { resize: none; }
+[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 export function adaptBrowserDocument(): void {
