@@ -22,6 +22,15 @@ it.each([
   expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
 });
 
+// A browser lays the header out correctly either way, so no screenshot shows this.
+it("keeps the script switch from growing over the Settings button", async () => {
+  await renderApp();
+
+  const { className } = screen.getByRole("radio", { name: "Serto" }).props;
+
+  expect(className.split(" ")).not.toContain("grow");
+});
+
 it("keeps the script style after a restart", async () => {
   const services = await renderApp();
   await pressButton("Settings");

@@ -14,11 +14,12 @@ export const TabHeader = memo(function TabHeader({
   const { t } = useLingui();
   const navigation = useNavigation();
 
+  // The title has no line height, because `adjustsFontSizeToFit` cannot shrink one to fit.
   return (
     <View className="flex-row items-center gap-0.5 py-2 ps-4 pe-1.5">
       <Text
         adjustsFontSizeToFit
-        className="flex-1 text-lg min-[360px]:text-2xl"
+        className="flex-1 text-[18px] min-[360px]:text-[24px]"
         maxFontSizeMultiplier={1.2}
         numberOfLines={1}
         role="heading"
@@ -26,7 +27,7 @@ export const TabHeader = memo(function TabHeader({
       >
         {title}
       </Text>
-      <ScriptSwitch />
+      <ScriptSwitch isCompact />
       <IconButton
         color="muted-foreground"
         icon="settings-outline"

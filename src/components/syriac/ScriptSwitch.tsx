@@ -5,12 +5,17 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useScriptStyle } from "@/hooks/use-script-style";
 import { updateSettingsAtom } from "@/store/settings";
 
-export function ScriptSwitch(): ReactNode {
+export function ScriptSwitch({
+  isCompact,
+}: {
+  isCompact?: boolean;
+}): ReactNode {
   const { t } = useLingui();
   const updateSettings = useSetAtom(updateSettingsAtom);
 
   return (
     <SegmentedControl
+      isCompact={isCompact}
       label={t`Script style`}
       onChange={(scriptStyle) => updateSettings({ scriptStyle })}
       segments={[

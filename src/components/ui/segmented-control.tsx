@@ -5,6 +5,8 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 interface SegmentedControlProps<T> {
+  /** Required inside a row, where Yoga gives the whole row to a control whose segments grow. */
+  isCompact?: boolean;
   /** The accessibility label of the group. */
   label: string;
   onChange: (value: T) => void;
@@ -17,6 +19,7 @@ export function SegmentedControl<T extends string>({
   segments,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<T>): ReactNode {
   return (
     <View
@@ -30,7 +33,10 @@ export function SegmentedControl<T extends string>({
           <Touchable
             aria-checked={isSelected}
             aria-label={segment.label}
-            className="min-h-11 shrink grow py-[3px]"
+            className={mergeClassNames(
+              "min-h-11 shrink py-[3px]",
+              !isCompact && "grow"
+            )}
             key={segment.value}
             onPress={() => onChange(segment.value)}
             role="radio"
