@@ -63,6 +63,7 @@ function TopicCard({
       subtitle={subtitle}
       tile={<EmblemTile emblem={topic.emblem} />}
       title={topic.title}
+      valueText={progressLabel}
     >
       <View aria-hidden className="flex-row items-center gap-2.5 pt-2">
         <ProgressBar

@@ -13,6 +13,8 @@ interface LinkCardProps {
   subtitle: string;
   tile: ReactNode;
   title: string;
+  /** What a screen reader says for `children`. */
+  valueText?: string;
 }
 
 /** A list card that opens another screen. */
@@ -21,11 +23,13 @@ export function LinkCard({
   title,
   subtitle,
   children,
+  valueText,
   onPress,
 }: LinkCardProps): ReactNode {
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
+      aria-valuetext={valueText}
       className={mergeClassNames(
         surfaceVariants(),
         "flex-row items-center gap-3 p-3.5"
