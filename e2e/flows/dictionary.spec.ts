@@ -1,11 +1,8 @@
 import { expect } from "@playwright/test";
 import { createEntries } from "../../test/fakes/lookup";
+import { getButton } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 import { typeText } from "../support/keyboard";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function openDictionary(page, collections = {}) {
   await openApp(page, collections);

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { getGrammarTopic, getQuestion } from "../../src/content/course";
 import { stripMarkup } from "../../src/lib/syriac/text-runs";
+import { getButton } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 
 const { title: topicTitle } = getGrammarTopic("suffixes", "en");
@@ -17,7 +18,6 @@ function readCollection(page, name) {
 test("double taps through a session, then masters its mistake", async ({
   page,
 }) => {
-  const findButton = (name) => page.getByRole("button", { name, exact: true });
   await openApp(page);
   await page.getByRole("tab", { name: "Drills" }).click();
 
@@ -26,14 +26,14 @@ test("double taps through a session, then masters its mistake", async ({
   for (const [index, questionId] of session.questionIds.entries()) {
     const { correctIndex, options } = getQuestion(questionId, "en");
     const option = options.at(index === 0 ? correctIndex - 1 : correctIndex);
-    await findButton(stripMarkup(option)).dblclick();
-    await expect(findButton("See the card")).toBeInViewport();
-    await findButton("Next").dblclick();
+    await getButton(page, stripMarkup(option)).dblclick();
+    await expect(getButton(page, "See the card")).toBeInViewport();
+    await getButton(page, "Next").dblclick();
   }
   await expect(page.getByText("9/10")).toBeVisible();
-  await findButton("Review mistakes").click();
+  await getButton(page, "Review mistakes").click();
   await page.getByTestId("mistake").click();
-  await findButton("Mark mastered").click();
+  await getButton(page, "Mark mastered").click();
   await page.reload();
   await page.getByRole("tab", { name: "Drills" }).click();
 

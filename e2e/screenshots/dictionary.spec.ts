@@ -20,10 +20,7 @@ const entries = [
   })
 );
 
-async function openDictionary({ page, translateMessage }) {
-  const findControl = (role, message) =>
-    page.getByRole(role, { name: translateMessage(message), exact: true });
-
+async function openDictionary({ findControl }) {
   await findControl("tab", "Dictionary").click();
   return { findControl, field: findControl("textbox", "Word to look up") };
 }

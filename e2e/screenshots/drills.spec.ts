@@ -44,8 +44,6 @@ const PROGRESS = {
 function defineDrillsScene(sceneName, collections, runScene) {
   defineScene(sceneName, collections, async (scene) => {
     const { page, translateMessage, uiLocale } = scene;
-    const pressButton = (message) =>
-      page.getByRole("button", { name: translateMessage(message) }).click();
 
     function answerQuestion(questionId, isCorrect) {
       const { correctIndex, options } = getQuestion(questionId, uiLocale);
@@ -56,7 +54,7 @@ function defineDrillsScene(sceneName, collections, runScene) {
     }
 
     await page.getByRole("tab", { name: translateMessage("Drills") }).click();
-    await runScene({ ...scene, answerQuestion, pressButton });
+    await runScene({ ...scene, answerQuestion });
   });
 }
 

@@ -14,13 +14,7 @@ defineScene("keyboard-empty", {}, async ({ captureState }) => {
 defineScene(
   "keyboard-draft",
   { draft },
-  async ({ page, captureState, translateMessage }) => {
-    const findButton = (message) =>
-      page.getByRole("button", {
-        name: translateMessage(message),
-        exact: true,
-      });
-
+  async ({ page, captureState, findControl }) => {
     await typeText(page, ".");
     await captureState("keyboard-quick");
 
@@ -33,9 +27,9 @@ defineScene(
     await captureState("keyboard-alternates");
     await page.mouse.up();
 
-    await findButton("Copy").click();
+    await findControl("button", "Copy").click();
     await captureState("keyboard-copied");
-    await findButton("Clear").click();
+    await findControl("button", "Clear").click();
     await captureState("keyboard-cleared");
   }
 );

@@ -1,17 +1,10 @@
 import { defineScene } from "../support/scenes";
 
-defineScene(
-  "settings",
-  {},
-  async ({ page, captureState, translateMessage }) => {
-    const findButton = (message) =>
-      page.getByRole("button", { name: translateMessage(message) });
-
-    await findButton("Settings").click();
-    await captureState("settings");
-    await findButton("About Qanyo").click();
-    await captureState("about");
-    await findButton("Read the font license").click();
-    await captureState("about-license-sheet");
-  }
-);
+defineScene("settings", {}, async ({ captureState, pressButton }) => {
+  await pressButton("Settings");
+  await captureState("settings");
+  await pressButton("About Qanyo");
+  await captureState("about");
+  await pressButton("Read the font license");
+  await captureState("about-license-sheet");
+});

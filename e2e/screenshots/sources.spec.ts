@@ -9,20 +9,17 @@ const sources = [
 defineScene(
   "sources",
   { sources },
-  async ({ page, captureState, translateMessage }) => {
-    const findControl = (role, message) =>
-      page.getByRole(role, { name: translateMessage(message) });
-
-    await findControl("button", "Settings").click();
-    await findControl("button", "Manage sources").click();
+  async ({ page, captureState, findControl, pressButton }) => {
+    await pressButton("Settings");
+    await pressButton("Manage sources");
     await captureState("sources");
     await page.getByTestId("delete-source").click();
     await captureState("sources-delete-dialog");
-    await findControl("button", "Cancel").click();
-    await findControl("button", "Add source").click();
+    await pressButton("Cancel");
+    await pressButton("Add source");
     await captureState("source-form-empty");
     await findControl("textbox", "URL template").fill("https://example.org/");
-    await findControl("button", "Save").click();
+    await pressButton("Save");
     await captureState("source-form-errors");
     await findControl("textbox", "Name").fill("Class glossary");
     await findControl("textbox", "URL template").fill(
@@ -30,7 +27,7 @@ defineScene(
     );
     await findControl("switch", "Keep vowels").click();
     await captureState("source-form-filled");
-    await findControl("button", "Back").click();
+    await pressButton("Back");
     await captureState("source-form-discard-dialog");
   }
 );

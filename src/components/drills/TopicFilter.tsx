@@ -1,10 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
-import { type ReactNode, useRef } from "react";
-import { ScrollView } from "react-native";
-import { DirectionScope } from "@/components/ui/direction-scope";
+import type { ReactNode } from "react";
+import { HorizontalScrollView } from "@/components/ui/horizontal-scroll-view";
 import { Pill } from "@/components/ui/pill";
 import { Touchable } from "@/components/ui/touchable";
-import { useTextDirection } from "@/hooks/use-text-direction";
 import type { DrillTopic } from "@/lib/course/types";
 
 interface TopicFilterProps {
@@ -20,54 +18,34 @@ export function TopicFilter({
   onChange,
 }: TopicFilterProps): ReactNode {
   const { t } = useLingui();
-  const direction = useTextDirection();
-  const scrollViewRef = useRef<ScrollView>(null);
   const chips = [{ id: null, title: t`All topics` }, ...topics];
 
-  function scrollToFirstChip(): void {
-    if (direction === "rtl") {
-      scrollViewRef.current?.scrollToEnd({ animated: false });
-    }
-  }
-
-  // A horizontal scroll view follows I18nManager, not the layout direction, so only its content is mirrored.
   return (
-    <DirectionScope direction="ltr">
-      <ScrollView
-        contentContainerClassName="grow"
-        horizontal
-        onContentSizeChange={scrollToFirstChip}
-        ref={scrollViewRef}
-        showsHorizontalScrollIndicator={false}
-      >
-        <DirectionScope
-          aria-label={t`Topic`}
-          className="grow flex-row gap-1.5 px-4"
-          direction={direction}
-          role="radiogroup"
+    <HorizontalScrollView
+      aria-label={t`Topic`}
+      className="flex-row gap-1.5 px-4"
+      role="radiogroup"
+    >
+      {chips.map(({ id, title }) => (
+        <Touchable
+          aria-checked={id === topicId}
+          aria-label={title}
+          className="min-h-11 justify-center"
+          key={title}
+          onPress={() => onChange(id)}
+          role="radio"
         >
-          {chips.map(({ id, title }) => (
-            <Touchable
-              aria-checked={id === topicId}
-              aria-label={title}
-              className="min-h-11 justify-center"
-              key={title}
-              onPress={() => onChange(id)}
-              role="radio"
-            >
-              <Pill
-                className={
-                  id === topicId
-                    ? "border border-primary px-3 py-1.5"
-                    : "border border-muted bg-muted px-3 py-1.5"
-                }
-                label={title}
-                tone={id === topicId ? "primary" : "muted"}
-              />
-            </Touchable>
-          ))}
-        </DirectionScope>
-      </ScrollView>
-    </DirectionScope>
+          <Pill
+            className={
+              id === topicId
+                ? "border border-primary px-3 py-1.5"
+                : "border border-muted bg-muted px-3 py-1.5"
+            }
+            label={title}
+            tone={id === topicId ? "primary" : "muted"}
+          />
+        </Touchable>
+      ))}
+    </HorizontalScrollView>
   );
 }
