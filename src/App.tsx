@@ -15,6 +15,7 @@ import {
 import { ErrorBoundary } from "@/components/layout/ErrorBoundary";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { SheetHost } from "@/components/ui/sheet-host";
+import { ThemeColorsProvider } from "@/components/ui/theme-colors-provider";
 import { showErrorToast, ToastHost } from "@/components/ui/toast";
 import { useLocale } from "@/hooks/use-locale";
 import { ServicesContext } from "@/hooks/use-services";
@@ -109,7 +110,9 @@ export function App({ services }: { services: Services }): ReactNode {
       <StoreProvider store={startupResult.store}>
         <I18nProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppContent {...startupResult} />
+            <ThemeColorsProvider>
+              <AppContent {...startupResult} />
+            </ThemeColorsProvider>
           </SafeAreaProvider>
         </I18nProvider>
       </StoreProvider>

@@ -45,7 +45,7 @@ jest.mock("expo-clipboard", () => {
 // Uniwind's variables exist only in a Metro build.
 jest.mock("uniwind", () => ({
   LayoutDirection: ({ children }) => children,
-  useCSSVariable: () => "#000000",
+  useCSSVariable: (names) => names.map(() => "#000000"),
 }));
 
 jest.mock(
