@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { createEntry } from "./fakes/lookup";
 import {
   openTab,
   pressButton,
@@ -39,6 +40,27 @@ it("keeps the script style after a restart", async () => {
   await restartApp(services);
 
   expect(screen.getByRole("radio", { name: "Estrangela" })).toBeChecked();
+});
+
+it("redraws a hidden screen when the script is switched", async () => {
+  await renderApp({ entries: [createEntry({ word: "ܫܠܡܐ" })] });
+  await openTab("Dictionary");
+  await pressButton("Settings");
+
+  await pressControl("radio", "Estrangela");
+
+  expect(screen.getByText(/ܫܠܡܐ/, { includeHiddenElements: true })).toHaveStyle(
+    { fontFamily: "Estrangela" }
+  );
+});
+
+it("opens Sources from Manage sources", async () => {
+  await renderApp();
+  await pressButton("Settings");
+
+  await pressButton(/^Manage sources/);
+
+  expect(screen.getByRole("heading", { name: "Sources" })).toBeOnTheScreen();
 });
 
 it("stores the transliteration setting", async () => {

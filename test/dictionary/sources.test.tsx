@@ -41,6 +41,19 @@ describe("the source picker", () => {
     expect(lexiconOpener.openedUrls).toEqual([expectedUrl]);
   });
 
+  it("sends the vowels to a source that keeps them", async () => {
+    const { lexiconOpener } = await renderDictionary({
+      sources: [createSource({ keepVowels: true })],
+      settings: createSettings({ defaultSourceId: "custom" }),
+    });
+
+    await lookUpText("ܡܶܢ");
+
+    expect(lexiconOpener.openedUrls).toEqual([
+      "https://example.org/search?q=%DC%A1%DC%B6%DC%A2",
+    ]);
+  });
+
   it("lists the default source first", async () => {
     await renderSources();
 

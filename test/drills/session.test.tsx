@@ -56,18 +56,28 @@ describe("the options", () => {
   });
 });
 
-describe("an answer", () => {
-  it.each([
-    [true, "success", /^Correct$/],
-    [false, "error", /^Not quite/],
-  ])("with isCorrect %s is shown, felt and announced", async (isCorrect, hapticType, verdict) => {
-    await answerQuestion(storage, { isCorrect });
+describe.each([
+  ["a right answer", true, "success", /^Correct$/],
+  ["a wrong answer", false, "error", /^Not quite/],
+])("%s", (_title, isCorrect, expectedHapticType, expectedVerdict) => {
+  beforeEach(() => answerQuestion(storage, { isCorrect }));
 
-    expect(screen.getByRole("heading", { name: verdict })).toBeOnTheScreen();
-    expect(notificationAsync).toHaveBeenLastCalledWith(hapticType);
-    expect(getLastAnnouncement()).toMatch(verdict);
+  it("shows its verdict", () => {
+    expect(
+      screen.getByRole("heading", { name: expectedVerdict })
+    ).toBeOnTheScreen();
   });
 
+  it("plays its haptic", () => {
+    expect(notificationAsync).toHaveBeenLastCalledWith(expectedHapticType);
+  });
+
+  it("is announced", () => {
+    expect(getLastAnnouncement()).toMatch(expectedVerdict);
+  });
+});
+
+describe("an answer", () => {
   it("labels the right and the chosen option in words", async () => {
     await answerQuestion(storage, { isCorrect: false });
 
@@ -75,10 +85,15 @@ describe("an answer", () => {
     expect(screen.getByLabelText(/, your answer, wrong$/)).toBeOnTheScreen();
   });
 
-  it("shows the rule and what the chosen option really is", async () => {
-    const question = await answerQuestion(storage, { isCorrect: false });
+  it("shows the rule", async () => {
+    const question = await answerQuestion(storage, { isCorrect: true });
 
     expect(getCourseText(question.explanation)).toBeOnTheScreen();
+  });
+
+  it("shows what the chosen option really is", async () => {
+    const question = await answerQuestion(storage, { isCorrect: false });
+
     expect(
       getCourseText(question.optionNotes[getWrongIndex(question)])
     ).toBeOnTheScreen();

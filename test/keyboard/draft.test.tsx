@@ -124,10 +124,17 @@ describe("the toolbar", () => {
     expect(screen.getByRole("button", { name })).toBeDisabled();
   });
 
+  it("empties the draft on Clear", async () => {
+    await renderDraft("ܡܠܟܐ");
+
+    await pressButton("Clear");
+
+    expect(getDraftText()).toBe("");
+  });
+
   it("restores cleared text with Undo", async () => {
     await renderDraft("ܡܠܟܐ");
     await pressButton("Clear");
-    expect(getDraftText()).toBe("");
 
     await pressButton("Undo");
 
@@ -182,6 +189,15 @@ describe("the stored draft", () => {
       layout: "quick",
       updatedAt: "2027-01-09T09:00:00.050Z",
     });
+  });
+
+  it("is unchanged by a script switch", async () => {
+    const { storage } = await renderDraft("ܡܰܠܟܳܐ");
+
+    await pressControl("radio", "Estrangela");
+    await advanceTime(500);
+
+    expect(storage.readCollection("draft").text).toBe("ܡܰܠܟܳܐ");
   });
 
   it("survives a restart right after a key", async () => {

@@ -1,9 +1,11 @@
 import fc from "fast-check";
+import { createRun, typeCharacter } from "@/lib/typing/run";
 import { draftTextAtom } from "@/store/draft";
 import {
   answerQuestionAtom,
   attemptsCollection,
   mistakesCollection,
+  sessionsAtom,
   startSessionAtom,
 } from "@/store/drills";
 import { grammarProgressAtom, recordCardReadAtom } from "@/store/grammar";
@@ -14,6 +16,7 @@ import {
 } from "@/store/lookup-entries";
 import { loadStore } from "@/store/persistence/load-store";
 import { addSourceAtom, sourcesAtom } from "@/store/sources";
+import { finishLessonAtom, typingRecordsAtom } from "@/store/typing";
 import { createMemoryStorage } from "../fakes/memory-storage";
 
 jest.useFakeTimers();
@@ -63,6 +66,16 @@ const USER_ACTIONS = {
   "qanyo.attempts": {
     valueAtom: attemptsCollection.valueAtom,
     storeMarker: answerWrongly,
+  },
+  "qanyo.sessions": { valueAtom: sessionsAtom, storeMarker: answerWrongly },
+  "qanyo.typingProgress": {
+    valueAtom: typingRecordsAtom,
+    storeMarker: (store, lessonId) =>
+      store.set(
+        finishLessonAtom,
+        lessonId,
+        typeCharacter(createRun(["ܐ"]), "ܐ", 0)
+      ),
   },
   "qanyo.mistakes": {
     valueAtom: mistakesCollection.valueAtom,

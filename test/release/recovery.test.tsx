@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { loadFonts } from "@/services/fonts";
 import { openTab, pressButton, renderApp } from "../render-app";
 
 jest.mock("@/screens/GrammarScreen", () => ({
@@ -7,22 +8,37 @@ jest.mock("@/screens/GrammarScreen", () => ({
   },
 }));
 
-beforeEach(async () => {
-  await renderApp({
-    draft: { text: "ܡܠܟܐ", layout: "quick", updatedAt: null },
+jest.mock("@/services/fonts", () => {
+  const fontsModule = jest.requireActual("@/services/fonts");
+  return { ...fontsModule, loadFonts: jest.fn(fontsModule.loadFonts) };
+});
+
+describe("a render error", () => {
+  beforeEach(async () => {
+    await renderApp({
+      draft: { text: "ܡܠܟܐ", layout: "quick", updatedAt: null },
+    });
+    // React logs an error that a boundary has caught.
+    console.error.mockImplementationOnce(() => undefined);
+    await openTab("Grammar");
+    console.error.mockClear();
   });
-  // React logs an error that a boundary has caught.
-  console.error.mockImplementationOnce(() => undefined);
-  await openTab("Grammar");
-  console.error.mockClear();
+
+  it("shows the recovery screen", () => {
+    expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  });
+
+  it("returns from the recovery screen with the draft intact", async () => {
+    await pressButton("Start again");
+
+    expect(screen.getByDisplayValue("ܡܠܟܐ")).toBeOnTheScreen();
+  });
 });
 
-it("shows the recovery screen after a render error", () => {
-  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
-});
+it("starts with a message when the fonts fail to load", async () => {
+  loadFonts.mockRejectedValueOnce(new Error("Injected font failure"));
 
-it("returns from the recovery screen with the draft intact", async () => {
-  await pressButton("Start again");
+  await renderApp();
 
-  expect(screen.getByDisplayValue("ܡܠܟܐ")).toBeOnTheScreen();
+  expect(screen.getByText(/fonts couldn't be loaded/)).toBeOnTheScreen();
 });

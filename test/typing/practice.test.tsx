@@ -63,15 +63,24 @@ describe("a lesson", () => {
     expect(readSyriacText("typed-text")).toBe(firstLetter);
   });
 
-  it("answers a wrong key with a cue and a haptic instead of text", async () => {
-    await startFirstLesson();
-    playErrorHaptic.mockClear();
+  describe("after a wrong key", () => {
+    beforeEach(async () => {
+      await startFirstLesson();
+      playErrorHaptic.mockClear();
+      await pressKey("qoph");
+    });
 
-    await pressKey("qoph");
+    it("inserts nothing", () => {
+      expect(readSyriacText("typed-text")).toBe("");
+    });
 
-    expect(readSyriacText("typed-text")).toBe("");
-    expect(screen.getByText(/^Not that key/)).toBeOnTheScreen();
-    expect(playErrorHaptic).toHaveBeenCalledTimes(1);
+    it("shows a cue", () => {
+      expect(screen.getByText(/^Not that key/)).toBeOnTheScreen();
+    });
+
+    it("plays the error haptic", () => {
+      expect(playErrorHaptic).toHaveBeenCalledTimes(1);
+    });
   });
 
   it.each([
@@ -147,13 +156,21 @@ describe("the result", () => {
     ).toBeOnTheScreen();
   });
 
-  it("lists a missed key, which does not enter Mistakes", async () => {
-    const { storage } = await startFirstLesson();
+  it("lists a missed key", async () => {
+    await startFirstLesson();
     await pressKey("qoph");
 
     await completeLesson();
 
     expect(screen.getByText("missed once")).toBeOnTheScreen();
+  });
+
+  it("adds no missed key to Mistakes", async () => {
+    const { storage } = await startFirstLesson();
+    await pressKey("qoph");
+
+    await completeLesson();
+
     expect(storage.readCollection("mistakes")).toBeUndefined();
   });
 
@@ -189,13 +206,21 @@ describe("progress", () => {
     expect(readSyriacText("typing-target")).toContain("ܡ");
   });
 
-  it("is cleared by Reset drill progress, whose confirm step says so", async () => {
+  it("is named in the confirm step of Reset drill progress", async () => {
+    await renderApp();
+    await pressButton("Settings");
+
+    await pressButton(/^Reset drill progress/);
+
+    expect(screen.getByText(/typing practice/)).toBeOnTheScreen();
+  });
+
+  it("is cleared by Reset drill progress", async () => {
     const { storage } = await renderApp({
       typingProgress: [FIRST_LESSON_RECORD],
     });
     await pressButton("Settings");
     await pressButton(/^Reset drill progress/);
-    expect(screen.getByText(/typing practice/)).toBeOnTheScreen();
 
     await pressButton("Reset");
 
