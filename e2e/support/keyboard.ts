@@ -1,4 +1,4 @@
-import { listKeyIds } from "../../test/key-sequence";
+import { listKeyIds } from "../../test/support/key-sequence";
 
 /** `keyId` is a key's character, or the kind of a function key. */
 export function getKey(page, keyId) {

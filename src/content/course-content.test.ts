@@ -3,7 +3,7 @@ import {
   containsSyriacLetter,
   stripCombiningMarks,
 } from "@/lib/syriac/characters";
-import { listQuestions } from "../../test/list-questions";
+import { listQuestions } from "../../test/support/list-questions";
 import { getDrillTopics, getGrammarTopic } from "./course";
 import { listShownForms } from "./course-forms";
 import { TOPICS } from "./topics";

@@ -4,7 +4,7 @@ import {
   containsSyriacLetter,
   stripCombiningMarks,
 } from "@/lib/syriac/characters";
-import { listQuestions } from "../../test/list-questions";
+import { listQuestions } from "../../test/support/list-questions";
 import { getQuestionIds } from "./course";
 import { TOPICS } from "./topics";
 

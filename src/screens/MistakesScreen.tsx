@@ -14,7 +14,7 @@ import { useFocusedAtomValue } from "@/hooks/use-focused-atom-value";
 import { useMultiSelect } from "@/hooks/use-multi-select";
 import { useSessionLauncher } from "@/hooks/use-session-launcher";
 import { filterMistakes, type MistakeFilter } from "@/lib/drills/mistakes";
-import { shuffleItems } from "@/lib/drills/selection";
+import { shuffleItems } from "@/lib/random";
 import { mistakesAtom, setMistakeStatusAtom } from "@/store/drills";
 
 const INITIAL_FILTER: MistakeFilter = { status: "open", topicId: null };

@@ -9,7 +9,7 @@ import {
   renderSources,
 } from "../dictionary/actions";
 import { createEntry } from "../fakes/lookup";
-import { typeText } from "../keyboard-input";
+import { typeText } from "../support/keyboard-input";
 import {
   openTab,
   pressButton,
@@ -17,7 +17,7 @@ import {
   pressHardwareBack,
   renderApp,
   restartApp,
-} from "../render-app";
+} from "../support/render-app";
 
 it("check 5: a lookup opens the encoded URL and adds one History entry", async () => {
   const { lexiconOpener } = await renderDictionary();

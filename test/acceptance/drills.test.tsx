@@ -10,7 +10,7 @@ import {
   renderMistakes,
 } from "../drills/actions";
 import { createMistake } from "../fakes/drills";
-import { pressButton, pressControl } from "../render-app";
+import { pressButton, pressControl } from "../support/render-app";
 
 const mistakeIds = QUESTION_IDS.slice(0, 3);
 const openMistakes = mistakeIds.map((questionId) => createMistake(questionId));

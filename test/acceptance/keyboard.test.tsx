@@ -2,8 +2,18 @@ import { screen, within } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
 import { getDraftInput, getDraftText, renderDraft } from "../keyboard/actions";
-import { getKey, pressKey, pressKeyElement, typeText } from "../keyboard-input";
-import { openTab, pressButton, pressControl, renderApp } from "../render-app";
+import {
+  getKey,
+  pressKey,
+  pressKeyElement,
+  typeText,
+} from "../support/keyboard-input";
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "../support/render-app";
 
 function listFontFamilies(container) {
   const syriacTexts = within(container).getAllByText(/[\u0710-\u072C]/);

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, openTab, pressButton, renderApp } from "../render-app";
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+} from "../support/render-app";
 
 export async function renderDictionary(collections = {}) {
   const services = await renderApp(collections);

@@ -10,7 +10,7 @@ import {
   pressButton,
   pressHardwareBack,
   renderAppWithServices,
-} from "../render-app";
+} from "../support/render-app";
 import { lookUpText } from "./actions";
 
 // The JavaScript of NetInfo and of the WebView runs; only their native sides are replaced.

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formatTimestamp } from "@/lib/format-timestamp";
 import { createEntries, createEntry } from "../fakes/lookup";
-import { advanceTime, pressButton, pressControl } from "../render-app";
+import { advanceTime, pressButton, pressControl } from "../support/render-app";
 import {
   listEntryLabels,
   lookUpText,

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { FAKE_TIMEOUT_MS } from "../fakes/lexicon-opener";
-import { advanceTime, pressButton, pressControl } from "../render-app";
+import { advanceTime, pressButton, pressControl } from "../support/render-app";
 import { lookUpText, queryEntryRows, renderDictionary } from "./actions";
 
 const OFFLINE_MESSAGE =

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { pressKey, typeText } from "../keyboard-input";
+import { renderDraft } from "../keyboard/actions";
+import { pressKey, typeText } from "../support/keyboard-input";
 import {
   openTab,
   pressButton,
   pressControl,
   pressHardwareBack,
-  renderApp,
-} from "../render-app";
+} from "../support/render-app";
 import {
   focusQueryField,
   lookUpText,
@@ -18,10 +18,6 @@ function listSentWords({ openedUrls }) {
   return openedUrls.map(
     (url) => decodeURIComponent(url).match(/[\u0700-\u074F]+/)[0]
   );
-}
-
-function renderDraft(text) {
-  return renderApp({ draft: { text, layout: "quick", updatedAt: null } });
 }
 
 describe("the field", () => {

@@ -7,7 +7,7 @@ import {
   openTab,
   pressButton,
   renderApp,
-} from "../render-app";
+} from "../support/render-app";
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 

@@ -5,7 +5,7 @@ import {
   createStoredSession,
 } from "../fakes/drills";
 import { createFakeServices } from "../fakes/services";
-import { pressButton, renderAppWithServices } from "../render-app";
+import { pressButton, renderAppWithServices } from "../support/render-app";
 import { QUESTION_IDS, renderDrills } from "./actions";
 
 const [questionId] = QUESTION_IDS;

@@ -1,9 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { getGrammarTopic } from "@/content/course";
-import { getLastAnnouncement } from "../announcements";
 import { createStoredSession } from "../fakes/drills";
-import { advanceTime, openTab, pressButton, restartApp } from "../render-app";
+import { getLastAnnouncement } from "../support/announcements";
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  restartApp,
+} from "../support/render-app";
 import {
   answerQuestion,
   getCourseText,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderApp } from "../render-app";
+import { renderApp } from "../support/render-app";
 
 export function createDraft(text, layout = "quick") {
   return { text, layout, updatedAt: "2027-01-08T09:00:00.000Z" };

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { createFakeServices } from "../fakes/services";
 import { createSettings } from "../fakes/settings";
-import { getKey, typeText } from "../keyboard-input";
+import { getKey, typeText } from "../support/keyboard-input";
 import {
   advanceTime,
   pressButton,
@@ -10,7 +10,7 @@ import {
   renderApp,
   renderAppWithServices,
   restartApp,
-} from "../render-app";
+} from "../support/render-app";
 import {
   createDraft,
   getDraftInput,

@@ -6,8 +6,8 @@ import {
   getKey,
   pressKey,
   typeText,
-} from "../keyboard-input";
-import { advanceTime, pressControl, renderApp } from "../render-app";
+} from "../support/keyboard-input";
+import { advanceTime, pressControl, renderApp } from "../support/render-app";
 import { getDraftText, renderDraft } from "./actions";
 
 jest.mock("@/services/haptics");

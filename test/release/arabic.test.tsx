@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from "../render-app";
+} from "../support/render-app";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "ar" }],

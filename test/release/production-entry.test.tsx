@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { TextInput } from "react-native";
-import { advanceTime, pressControl } from "../render-app";
+import { advanceTime, pressControl } from "../support/render-app";
 import "../../index";
 
 jest.mock("expo", () => ({

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { loadFonts } from "@/services/fonts";
-import { openTab, pressButton, renderApp } from "../render-app";
+import { renderDraft } from "../keyboard/actions";
+import { openTab, pressButton, renderApp } from "../support/render-app";
 
 jest.mock("@/screens/GrammarScreen", () => ({
   GrammarScreen() {
@@ -15,9 +16,7 @@ jest.mock("@/services/fonts", () => {
 
 describe("a render error", () => {
   beforeEach(async () => {
-    await renderApp({
-      draft: { text: "ܡܠܟܐ", layout: "quick", updatedAt: null },
-    });
+    await renderDraft("ܡܠܟܐ");
     // React logs an error that a boundary has caught.
     console.error.mockImplementationOnce(() => undefined);
     await openTab("Grammar");

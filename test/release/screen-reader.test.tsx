@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { FullWindowOverlay } from "react-native-screens";
-import { getLastAnnouncement } from "../announcements";
 import { renderDictionary, renderSources } from "../dictionary/actions";
 import { renderDraft } from "../keyboard/actions";
+import { getLastAnnouncement } from "../support/announcements";
 import {
   openTab,
   pressButton,
   pressHardwareBack,
   renderApp,
-} from "../render-app";
+} from "../support/render-app";
 
 describe("a sheet", () => {
   it("announces its title", async () => {

@@ -3,7 +3,7 @@ import { serializeStoredValue } from "@/lib/storage/stored-format";
 import { COLLECTIONS, loadStore } from "@/store/persistence/load-store";
 import { createEntries, createSource } from "../fakes/lookup";
 import { createFakeServices } from "../fakes/services";
-import { openTab, renderAppWithServices } from "../render-app";
+import { openTab, renderAppWithServices } from "../support/render-app";
 import formatVersion1 from "./format-version-1.json";
 
 function createVersion1Services() {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { playErrorHaptic } from "@/services/haptics";
-import { getKey, pressKey, typeText } from "../keyboard-input";
+import { getKey, pressKey, typeText } from "../support/keyboard-input";
 import {
   advanceTime,
   changeAppState,
@@ -9,7 +9,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
-} from "../render-app";
+} from "../support/render-app";
 
 jest.mock("@/services/haptics");
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useTextWidth } from "@/hooks/use-text-width";
 import type { Question } from "@/lib/course/types";
-import { shuffleItems } from "@/lib/drills/selection";
+import { shuffleItems } from "@/lib/random";
 import { fitPhraseFontSize } from "@/lib/syriac/text-width";
 import { OptionButton, type OptionStatus } from "./OptionButton";
 

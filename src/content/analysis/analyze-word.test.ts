@@ -3,7 +3,7 @@ import { getLexicon } from "@/content/lexicon/lexicon";
 import type { WordForm } from "@/lib/morphology/entry";
 import { attachProclitics } from "@/lib/morphology/proclitics";
 import { stripCombiningMarks } from "@/lib/syriac/characters";
-import { listEntryForms } from "../../../test/entry-forms";
+import { listEntryForms } from "../../../test/support/entry-forms";
 import { analyzeWord } from "./analyze-word";
 
 function listLemmas(word: string): string[] {

@@ -1,6 +1,6 @@
 import { findCard } from "@/content/course";
 import { getLexicon } from "@/content/lexicon/lexicon";
-import { listEntryForms } from "../../../test/entry-forms";
+import { listEntryForms } from "../../../test/support/entry-forms";
 import { buildLabels } from "./labels";
 import { describeReadings, findUniqueGloss } from "./readings";
 

@@ -6,7 +6,7 @@ import {
 import { positionGlyph } from "@/lib/keyboard/glyph-placement";
 import { LAYOUT_IDS } from "@/lib/schemas/settings";
 import { containsSyriacLetter } from "@/lib/syriac/characters";
-import { readBundledFont } from "../../../test/bundled-fonts";
+import { readBundledFont } from "../../../test/support/bundled-fonts";
 import { getGlyphMetrics } from "./glyph-metrics";
 import { getLayout } from "./layouts";
 

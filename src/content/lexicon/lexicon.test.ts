@@ -1,4 +1,4 @@
-import { listEntryForms } from "../../../test/entry-forms";
+import { listEntryForms } from "../../../test/support/entry-forms";
 import { getEntry, getLexicon } from "./lexicon";
 
 /**

@@ -1,6 +1,6 @@
 import { LAYOUT_IDS } from "@/lib/schemas/settings";
 import { createRun, typeCharacter } from "@/lib/typing/run";
-import { listKeyIds } from "../../../test/key-sequence";
+import { listKeyIds } from "../../../test/support/key-sequence";
 import { selectLessonTargets, selectWeakKeyTargets } from "./lesson-targets";
 import { listTaughtCharacters, TYPING_LESSONS } from "./lessons";
 

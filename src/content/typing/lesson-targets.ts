@@ -1,11 +1,11 @@
 import { getLexicon } from "@/content/lexicon/lexicon";
-import { type RandomSource, shuffleItems } from "@/lib/drills/selection";
 import {
   getCitationParse,
   type LexiconEntry,
   type PartOfSpeech,
 } from "@/lib/morphology/entry";
 import { inflectEntry } from "@/lib/morphology/inflect";
+import { type RandomSource, shuffleItems } from "@/lib/random";
 import {
   isCombiningMark,
   SEYAME,

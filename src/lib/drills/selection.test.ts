@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { selectQuestionIds, shuffleItems } from "./selection";
+import { shuffleItems } from "@/lib/random";
+import { selectQuestionIds } from "./selection";
 
 const TOPIC_IDS = Array.from({ length: 30 }, (_, index) => `q${index}`);
 

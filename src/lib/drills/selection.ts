@@ -1,22 +1,6 @@
+import { type RandomSource, sampleItems } from "@/lib/random";
+
 const SESSION_QUESTION_COUNT = 10;
-
-/** Returns a number in [0, 1), like `Math.random`. */
-export type RandomSource = () => number;
-
-/** Draws up to `count` of `items` uniformly at random, without replacement. */
-function sampleItems<T>(items: T[], count: number, random: RandomSource): T[] {
-  const remainingItems = [...items];
-  const sample: T[] = [];
-  while (sample.length < count && remainingItems.length > 0) {
-    const index = Math.floor(random() * remainingItems.length);
-    sample.push(...remainingItems.splice(index, 1));
-  }
-  return sample;
-}
-
-export function shuffleItems<T>(items: T[], random: RandomSource): T[] {
-  return sampleItems(items, items.length, random);
-}
 
 /** Draws the questions of one session from `topicQuestionIds`. */
 export function selectQuestionIds(

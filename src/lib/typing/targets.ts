@@ -1,5 +1,5 @@
-import { type RandomSource, shuffleItems } from "@/lib/drills/selection";
 import type { LocalizedText } from "@/lib/locale";
+import { type RandomSource, sampleItems } from "@/lib/random";
 
 const LESSON_TARGET_COUNT = 8;
 const CANDIDATES_PER_DRAW = 12;
@@ -40,7 +40,7 @@ export function selectTargets(
       focusCharacters.every((character) => text.includes(character))
     );
     const pool = matches.length > 0 ? matches : unusedCandidates;
-    const [target] = shuffleItems(pool.slice(0, CANDIDATES_PER_DRAW), random);
+    const [target] = sampleItems(pool.slice(0, CANDIDATES_PER_DRAW), 1, random);
     if (target) {
       targets.push(target);
       unusedCandidates = unusedCandidates.filter(

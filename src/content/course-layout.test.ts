@@ -1,8 +1,8 @@
 import { getDrillTopics, getGrammarTopic } from "@/content/course";
 import { computeTableLayout } from "@/lib/grammar/table-layout";
 import { estimateSyriacWidth, isSyriacOnly } from "@/lib/syriac/text-width";
-import { readBundledFont } from "../bundled-fonts";
-import { listQuestions } from "../list-questions";
+import { readBundledFont } from "../../test/support/bundled-fonts";
+import { listQuestions } from "../../test/support/list-questions";
 
 const TABLE_WIDTH_AT_320 = 254;
 

@@ -9,8 +9,8 @@ import {
   getCourseText,
   pressTopic,
   readCurrentQuestion,
-} from "./drills/actions";
-import { createSettings } from "./fakes/settings";
+} from "../drills/actions";
+import { createSettings } from "../fakes/settings";
 import {
   advanceTime,
   IGNORE_DIRECTION_MARKS,
@@ -20,7 +20,7 @@ import {
   pressHardwareBack,
   renderApp,
   restartApp,
-} from "./render-app";
+} from "../support/render-app";
 
 const topic = getGrammarTopic("pronouns", "en");
 const [firstCard, secondCard] = topic.cards;

@@ -1,15 +1,15 @@
 import { getEntry, getLexicon } from "@/content/lexicon/lexicon";
-import type { PartOfSpeech } from "./entry";
-import { inflectEntry } from "./inflect";
-import type { Parse, PersonKey, Tense, VerbStem } from "./parse";
-import { transliterateForm } from "./transliterate";
+import type { PartOfSpeech } from "@/lib/morphology/entry";
+import { inflectEntry } from "@/lib/morphology/inflect";
+import type { Parse, PersonKey, Tense, VerbStem } from "@/lib/morphology/parse";
+import { transliterateForm } from "@/lib/morphology/transliterate";
 
 import {
   DOUBLED_LETTER_BY_LEMMA,
   LEMMAS_WITH_LONG_E,
   LEMMAS_WITH_O,
   LEMMAS_WITHOUT_DOUBLING,
-} from "./transliteration/lemma-facts";
+} from "@/lib/morphology/transliteration/lemma-facts";
 
 const EMPHATIC: Parse = { number: "singular", state: "emphatic" };
 

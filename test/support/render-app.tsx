@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, BackHandler } from "react-native";
 import { toast } from "sonner-native";
 import { App } from "@/App";
-import { createFakeServices } from "./fakes/services";
+import { createFakeServices } from "../fakes/services";
 
 function captureListeners(eventEmitter) {
   const listeners = new Set();

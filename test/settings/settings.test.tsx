@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createEntry } from "./fakes/lookup";
+import { createEntry } from "../fakes/lookup";
 import {
   openTab,
   pressButton,
@@ -7,7 +7,7 @@ import {
   pressHardwareBack,
   renderApp,
   restartApp,
-} from "./render-app";
+} from "../support/render-app";
 
 it.each([
   "Keyboard",
