@@ -12,13 +12,12 @@ import { joinWords, prose, removeMarks } from "@/lib/course/course-text";
 import type { CardDefinition, TableContent } from "@/lib/course/definitions";
 import { buildParadigmTable } from "@/lib/course/paradigm";
 import { localizeParse } from "@/lib/morphology/describe-parse";
-import type { GrammaticalNumber, Tense } from "@/lib/morphology/parse";
+import { NUMBERS, type Tense } from "@/lib/morphology/parse";
 
 function buildParticipleTable(tense: Tense): TableContent {
-  const numbers: GrammaticalNumber[] = ["singular", "plural"];
   return {
     headings: [HEADINGS.number, HEADINGS.masculine, HEADINGS.feminine],
-    rows: numbers.map((number) => [
+    rows: NUMBERS.map((number) => [
       HEADINGS[number],
       getVerb("write", tense, { number }),
       getVerb("write", tense, { number, gender: "feminine" }),

@@ -4,9 +4,9 @@ import type { PersonKey } from "@/lib/morphology/parse";
  * The object suffixes with their linking vowels. No set has a third person
  * plural: "them" is the separate word ܐܶܢܽܘܢ or ܐܶܢܶܝܢ.
  */
-export type SuffixSet = Partial<Record<PersonKey, string[]>>;
+export type ObjectSuffixSet = Partial<Record<PersonKey, string[]>>;
 
-export const AFTER_CONSONANT: SuffixSet = {
+export const AFTER_CONSONANT: ObjectSuffixSet = {
   "3ms": ["ـܶܗ"],
   "3fs": ["ـܳܗ̇"],
   "2ms": ["ـܳܟ"],
@@ -16,20 +16,23 @@ export const AFTER_CONSONANT: SuffixSet = {
 };
 
 /** These take no linking vowel after a consonant, so the verb keeps its own vowels. */
-export const HEAVY_SUFFIXES: SuffixSet = {
+export const HEAVY_SUFFIXES: ObjectSuffixSet = {
   "2mp": ["ـܟܽܘܢ"],
   "2fp": ["ـܟܶܝܢ"],
 };
 
-export const AFTER_TAW: SuffixSet = { ...AFTER_CONSONANT, ...HEAVY_SUFFIXES };
+export const AFTER_TAW: ObjectSuffixSet = {
+  ...AFTER_CONSONANT,
+  ...HEAVY_SUFFIXES,
+};
 
 /** This infinitive is a noun in form, and may take the possessive suffix for "me". */
-export const AFTER_INFINITIVE_TAW: SuffixSet = {
+export const AFTER_INFINITIVE_TAW: ObjectSuffixSet = {
   ...AFTER_TAW,
   "1cs": ["ـܰܢܝ", "ـܝ"],
 };
 
-export const WITH_A: SuffixSet = {
+export const WITH_A: ObjectSuffixSet = {
   "3ms": ["ـܳܝܗ̱ܝ"],
   "3fs": ["ـܳܗ̇"],
   "2ms": ["ـܳܟ"],
@@ -41,14 +44,14 @@ export const WITH_A: SuffixSet = {
 };
 
 /** Follows only second-person verbs, so it has no second-person suffix. */
-export const WITH_I: SuffixSet = {
+export const WITH_I: ObjectSuffixSet = {
   "3ms": ["ـܺܝܘܗ̱ܝ"],
   "3fs": ["ـܺܝܗ̇"],
   "1cs": ["ـܺܝܢܝ"],
   "1cp": ["ـܺܝܢ"],
 };
 
-export const WITH_U: SuffixSet = {
+export const WITH_U: ObjectSuffixSet = {
   "3ms": ["ـܽܘܗ̱ܝ"],
   "3fs": ["ـܽܘܗ̇"],
   "2ms": ["ـܽܘܟ"],
@@ -59,7 +62,7 @@ export const WITH_U: SuffixSet = {
   "1cp": ["ـܽܘܢ"],
 };
 
-export const WITH_E: SuffixSet = {
+export const WITH_E: ObjectSuffixSet = {
   "3ms": ["ـܶܝܘܗ̱ܝ"],
   "3fs": ["ـܶܝܗ̇"],
   "2ms": ["ـܶܝܟ"],
@@ -70,20 +73,23 @@ export const WITH_E: SuffixSet = {
   "1cp": ["ـܶܝܢ"],
 };
 
-export const AFTER_PERFECT_IN_A: SuffixSet = { ...WITH_A, "2fs": ["ـܳܟܝ"] };
+export const AFTER_PERFECT_IN_A: ObjectSuffixSet = {
+  ...WITH_A,
+  "2fs": ["ـܳܟܝ"],
+};
 
-export const AFTER_IMPERFECT: SuffixSet = {
+export const AFTER_IMPERFECT: ObjectSuffixSet = {
   ...AFTER_CONSONANT,
   "3ms": ["ـܺܝܘܗ̱ܝ", "ـܶܗ"],
   "3fs": ["ـܺܝܗ̇"],
 };
 
-export const AFTER_IMPERFECT_NUN: SuffixSet = {
+export const AFTER_IMPERFECT_NUN: ObjectSuffixSet = {
   ...WITH_A,
   "3ms": ["ـܳܝܗ̱ܝ", "ـܶܗ"],
 };
 
-export const AFTER_IMPERATIVE: SuffixSet = {
+export const AFTER_IMPERATIVE: ObjectSuffixSet = {
   "3ms": ["ـܳܝܗ̱ܝ"],
   "3fs": ["ـܶܝܗ̇"],
   "1cs": ["ـܰܝܢܝ"],

@@ -10,7 +10,7 @@ import {
   AFTER_PERFECT_IN_A,
   AFTER_TAW,
   HEAVY_SUFFIXES,
-  type SuffixSet,
+  type ObjectSuffixSet,
   WITH_A,
   WITH_E,
   WITH_I,
@@ -18,7 +18,11 @@ import {
 } from "./object-suffixes";
 
 /** The base and ending that a verb has before the suffixes of one set. */
-export type SuffixHost = [base: BaseName, ending: string, suffixes: SuffixSet];
+export type SuffixHost = [
+  base: BaseName,
+  ending: string,
+  suffixes: ObjectSuffixSet,
+];
 
 /** Keyed by the person of the subject. */
 type PersonHosts = Partial<Record<PersonKey, SuffixHost[]>>;
