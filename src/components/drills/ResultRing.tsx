@@ -2,9 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { Text } from "@/components/ui/text";
+import { useIsShortScreen } from "@/hooks/use-is-short-screen";
 import { useThemeColor } from "@/hooks/use-theme-color";
 
 const DIAMETER = 160;
+const SHORT_SCREEN_SCALE = 0.7;
 const STROKE_WIDTH = 12;
 const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -19,6 +21,7 @@ const CIRCLE_PROPS = {
 
 const MAX_FONT_SIZE = 40;
 const MAX_VALUE_WIDTH = 112;
+const LINE_HEIGHT_RATIO = 1.2;
 const DIGIT_WIDTH_RATIO = 0.62;
 
 interface ResultRingProps {
@@ -35,18 +38,27 @@ export function ResultRing({
 }: ResultRingProps): ReactNode {
   const trackColor = useThemeColor("border");
   const fillColor = useThemeColor("primary");
-  const fontSize = Math.min(
-    MAX_FONT_SIZE,
-    MAX_VALUE_WIDTH / (value.length * DIGIT_WIDTH_RATIO)
-  );
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
+  const size = DIAMETER * scale;
+  const fontSize =
+    scale *
+    Math.min(
+      MAX_FONT_SIZE,
+      MAX_VALUE_WIDTH / (value.length * DIGIT_WIDTH_RATIO)
+    );
 
   return (
     <View
       accessible
       className="items-center justify-center self-center"
-      style={{ width: DIAMETER, height: DIAMETER }}
+      style={{ width: size, height: size }}
     >
-      <Svg height={DIAMETER} style={StyleSheet.absoluteFill} width={DIAMETER}>
+      <Svg
+        height={size}
+        style={StyleSheet.absoluteFill}
+        viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}
+        width={size}
+      >
         <Circle {...CIRCLE_PROPS} stroke={trackColor} />
         {ratio > 0 ? (
           <Circle
@@ -60,8 +72,8 @@ export function ResultRing({
       </Svg>
       <Text
         allowFontScaling={false}
-        className="text-center font-bold leading-[48px]"
-        style={{ fontSize }}
+        className="text-center font-bold"
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
       >
         {value}
       </Text>

@@ -46,16 +46,22 @@ export function SourceRadio({
         size={24}
       />
       <View className="flex-1">
-        <RichText tone={source.hidden ? "muted" : "default"} variant="label">
-          {source.name}
-        </RichText>
+        <View className="flex-row items-center gap-2">
+          <RichText
+            className="flex-1"
+            tone={source.hidden ? "muted" : "default"}
+            variant="label"
+          >
+            {source.name}
+          </RichText>
+          {statusLabel ? (
+            <Pill label={statusLabel} tone={isDefault ? "primary" : "muted"} />
+          ) : null}
+        </View>
         <Text numberOfLines={1} tone="muted" variant="caption">
           {host}
         </Text>
       </View>
-      {statusLabel ? (
-        <Pill label={statusLabel} tone={isDefault ? "primary" : "muted"} />
-      ) : null}
     </Touchable>
   );
 }

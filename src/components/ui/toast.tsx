@@ -26,9 +26,10 @@ function ToastCard({
   message,
   children,
 }: ToastCardProps): ReactNode {
+  // The side margins leave the header's Back, Close and Settings buttons uncovered.
   return (
     <Card
-      className="mx-4 min-h-13 flex-row items-center gap-3 rounded-card px-4 shadow-[0_6px_20px_rgba(13,17,38,0.2)] dark:bg-key"
+      className="mx-13 min-h-13 flex-row items-center gap-2.5 rounded-card px-3.5 shadow-[0_6px_20px_rgba(13,17,38,0.2)] dark:bg-key"
       role="alert"
     >
       <Icon color={iconColor} name={icon} size={22} />
