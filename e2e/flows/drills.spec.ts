@@ -38,7 +38,7 @@ test("double taps through a session, then masters its mistake", async ({
   await page.getByRole("tab", { name: "Drills" }).click();
 
   await expect(
-    page.getByText(/^10 of \d+ answered · 1 mastered$/)
+    page.getByText(/^10 of \d+ answered · 1\smastered$/)
   ).toBeVisible();
   expect(await readCollection(page, "attempts")).toHaveLength(10);
 });

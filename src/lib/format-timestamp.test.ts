@@ -9,13 +9,17 @@ it("formats a timestamp of the same day as a time", () => {
 });
 
 it("omits the year within the same year", () => {
-  expect(formatTimestamp("2027-01-07T09:32:00", now, "en")).toBe("Jan 7");
+  expect(formatTimestamp("2027-01-07T09:32:00", now, "en")).toBe("Jan\u00A07");
 });
 
 it("includes the year of an earlier year", () => {
-  expect(formatTimestamp("2026-01-09T09:32:00", now, "en")).toBe("Jan 9, 2026");
+  expect(formatTimestamp("2026-01-09T09:32:00", now, "en")).toBe(
+    "Jan\u00A09,\u00A02026"
+  );
 });
 
 it("uses Western digits in Arabic", () => {
-  expect(formatTimestamp("2027-01-07T09:32:00", now, "ar")).toBe("7 يناير");
+  expect(formatTimestamp("2027-01-07T09:32:00", now, "ar")).toBe(
+    "7\u00A0يناير"
+  );
 });

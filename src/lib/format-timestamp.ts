@@ -1,5 +1,7 @@
 import { getFormattingTag, type Locale } from "./locale";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const FORMAT_OPTIONS = {
   time: { hour: "numeric", minute: "2-digit" },
   monthDay: { month: "short", day: "numeric" },
@@ -33,5 +35,5 @@ export function formatTimestamp(
     );
     formatterCache.set(cacheKey, formatter);
   }
-  return formatter.format(date);
+  return formatter.format(date).replaceAll(" ", NO_BREAK_SPACE);
 }

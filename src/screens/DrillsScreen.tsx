@@ -38,7 +38,7 @@ export function DrillsScreen(): ReactNode {
     );
     return {
       completedCount: answeredCount,
-      subtitle: t`${answeredCount} of ${questionCount} answered · ${masteredCount} mastered`,
+      subtitle: t`${answeredCount} of ${questionCount} answered · ${masteredCount}\u00A0mastered`,
       totalCount: questionCount,
     };
   }

@@ -22,6 +22,7 @@ const BACKGROUNDS_BY_TEXT_TOKEN = {
     "primary-tint",
   ],
   primary: ["background", "card", "muted", "key", "primary-tint"],
+  background: ["foreground"],
   "primary-foreground": ["primary", "destructive"],
   success: ["background", "card", "muted", "success-tint"],
   destructive: ["background", "card", "muted", "destructive-tint"],

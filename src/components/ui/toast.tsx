@@ -1,12 +1,11 @@
 import { t } from "@lingui/core/macro";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Toaster, toast } from "sonner-native";
-import type { ColorToken } from "@/hooks/use-theme-color";
 import { announceMessage } from "@/services/announcements";
-import { Button } from "./button";
-import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
+import { Touchable } from "./touchable";
 
 const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 7000;
@@ -16,28 +15,25 @@ const POSITIONER_STYLE = { bottom: 0 };
 interface ToastCardProps {
   children?: ReactNode;
   icon: IconName;
-  iconColor: ColorToken;
   message: string;
 }
 
-function ToastCard({
-  icon,
-  iconColor,
-  message,
-  children,
-}: ToastCardProps): ReactNode {
+function ToastCard({ icon, message, children }: ToastCardProps): ReactNode {
   // The side margins leave the header's Back, Close and Settings buttons uncovered.
   return (
-    <Card
-      className="mx-13 min-h-13 flex-row items-center gap-2.5 rounded-card px-3.5 shadow-[0_6px_20px_rgba(13,17,38,0.2)] dark:bg-key"
+    <View
+      className="mx-13 min-h-13 flex-row items-center gap-2.5 rounded-card bg-foreground px-3.5 shadow-[0_6px_20px_rgba(13,17,38,0.2)]"
       role="alert"
     >
-      <Icon color={iconColor} name={icon} size={22} />
-      <Text className="flex-1 py-3 font-semibold" variant="caption">
+      <Icon color="background" name={icon} size={22} />
+      <Text
+        className="flex-1 py-3 font-semibold text-background"
+        variant="caption"
+      >
         {message}
       </Text>
       {children}
-    </Card>
+    </View>
   );
 }
 
@@ -63,17 +59,11 @@ function showMessageToast(cardProps: ToastCardProps, duration: number): void {
 }
 
 export function showSuccessToast(message: string): void {
-  showMessageToast(
-    { message, icon: "checkmark-circle", iconColor: "success" },
-    SHORT_DURATION_MS
-  );
+  showMessageToast({ message, icon: "checkmark-circle" }, SHORT_DURATION_MS);
 }
 
 export function showErrorToast(message: string): void {
-  showMessageToast(
-    { message, icon: "alert-circle", iconColor: "destructive" },
-    LONG_DURATION_MS
-  );
+  showMessageToast({ message, icon: "alert-circle" }, LONG_DURATION_MS);
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {
@@ -84,17 +74,17 @@ export function showUndoToast(message: string, onUndo: () => void): void {
 
   announceMessage(message);
   const toastId = toast.custom(
-    <ToastCard
-      icon="trash-outline"
-      iconColor="muted-foreground"
-      message={message}
-    >
-      <Button
-        className="-me-2"
-        label={t`Undo`}
+    <ToastCard icon="trash-outline" message={message}>
+      <Touchable
+        aria-label={t`Undo`}
+        className="-me-2 min-h-11 justify-center px-2"
         onPress={handleUndo}
-        variant="text"
-      />
+      >
+        <Text
+          className="text-background underline"
+          variant="label"
+        >{t`Undo`}</Text>
+      </Touchable>
     </ToastCard>,
     { duration: LONG_DURATION_MS }
   );
