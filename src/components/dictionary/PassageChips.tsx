@@ -1,18 +1,25 @@
 import { useLingui } from "@lingui/react/macro";
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import { memo, type ReactNode, useEffect, useRef } from "react";
-import { FlatList } from "react-native";
+import { FlatList, useWindowDimensions } from "react-native";
 import { SyriacText } from "@/components/syriac/SyriacText";
 import { mergeClassNames } from "@/components/ui/class-names";
 import { DirectionScope } from "@/components/ui/direction-scope";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
+import { useScriptStyle } from "@/hooks/use-script-style";
+import { MAX_FITTED_FONT_SCALE } from "@/hooks/use-text-width";
 import { MAX_WORD_LENGTH, normalizeToken } from "@/lib/lookup/input";
+import { estimateSyriacWidth } from "@/lib/syriac/text-width";
 import {
   passageTokensAtom,
   selectedTokenIndexAtom,
   selectTokenAtom,
 } from "@/store/lookup-query";
+
+const FONT_SIZE = 24;
+/** Exceeds the padding of `SyriacText`, because Android 15 can cut shrink-wrapped text short. */
+const EXTRA_WIDTH = 26;
 
 interface WordChipProps {
   isSelected: boolean;
@@ -27,6 +34,11 @@ const WordChip = memo(function WordChip({
 }: WordChipProps): ReactNode {
   const selectToken = useSetAtom(selectTokenAtom);
   const word = normalizeToken(token).slice(0, MAX_WORD_LENGTH);
+  const { fontScale } = useWindowDimensions();
+  const wordWidth =
+    estimateSyriacWidth(word, useScriptStyle()) *
+    FONT_SIZE *
+    Math.min(fontScale, MAX_FITTED_FONT_SCALE);
 
   return (
     <Touchable
@@ -41,7 +53,8 @@ const WordChip = memo(function WordChip({
     >
       <SyriacText
         align="center"
-        fontSize={24}
+        fontSize={FONT_SIZE}
+        style={{ minWidth: wordWidth + EXTRA_WIDTH }}
         tone={isSelected ? "primary" : "default"}
       >
         {word}

@@ -65,12 +65,16 @@ export function TargetCard({
       <DirectionScope className="items-center self-stretch" direction="ltr">
         <View className={fieldVariants({ status })} />
         <View>
-          <SyriacText fontSize={fontSize} testID="typing-target">
+          <SyriacText
+            fontSize={fontSize}
+            style={{ marginLeft: -fontSize }}
+            testID="typing-target"
+          >
             {target.text}
           </SyriacText>
-          {/* Reserves the line of the typed text, which must not widen the target's column. */}
-          <SyriacText aria-hidden fontSize={fontSize}>
-            {" "}
+          {/* Sizes the column and the typed line. Both visible lines are wider, because Android 15 can cut shrink-wrapped text short. */}
+          <SyriacText aria-hidden className="opacity-0" fontSize={fontSize}>
+            {target.text}
           </SyriacText>
           <SyriacText
             className="absolute right-0 bottom-0"
