@@ -17,8 +17,6 @@ import type { Mistake } from "@/lib/schemas/drills";
 import { playTapHaptic } from "@/services/haptics";
 import { QuestionSummary } from "./QuestionSummary";
 
-const NO_BREAK_SPACE = "\u00A0";
-
 const MistakeSummary = memo(function MistakeSummary({
   mistake,
 }: {
@@ -30,10 +28,7 @@ const MistakeSummary = memo(function MistakeSummary({
   const question = getQuestion(questionId, locale);
   const details = [
     useTopicTitle([questionId]),
-    formatTimestamp(lastMissedAt, new Date(), locale).replaceAll(
-      " ",
-      NO_BREAK_SPACE
-    ),
+    formatTimestamp(lastMissedAt, new Date(), locale),
   ];
   if (timesMissed > 1) {
     details.push(
