@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { getButton } from "../support/controls";
 import { openApp, test } from "../support/fixtures";
 import { getKey, typeText } from "../support/keyboard";
 
@@ -67,4 +68,15 @@ test("types overlapping touches in order", async ({ page, context }) => {
   await sendTouches("touchEnd", []);
 
   await expect(getInput(page)).toHaveValue("ܐܒ");
+});
+
+test("opens Settings while a toast is shown", async ({ page }) => {
+  await typeText(page, "ܐ");
+  await getButton(page, "Clear").click();
+  await getButton(page, "Undo").hover();
+
+  // Without `force`, Playwright would wait until a covering toast has closed.
+  await getButton(page, "Settings").click({ force: true });
+
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 });

@@ -9,8 +9,14 @@ import { Touchable } from "./touchable";
 
 const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 7000;
-// The container has no height by default, and TalkBack skips a view outside its parent.
-const POSITIONER_STYLE = { bottom: 0 };
+const POSITIONER_STYLE = {
+  // The container has no height by default, and TalkBack skips a view outside its parent.
+  bottom: 0,
+  // The side insets leave the header's Back, Close and Settings buttons touchable.
+  left: 52,
+  right: 52,
+  width: "auto",
+} as const;
 
 interface ToastCardProps {
   children?: ReactNode;
@@ -19,10 +25,9 @@ interface ToastCardProps {
 }
 
 function ToastCard({ icon, message, children }: ToastCardProps): ReactNode {
-  // The side margins leave the header's Back, Close and Settings buttons uncovered.
   return (
     <View
-      className="mx-13 min-h-13 flex-row items-center gap-2.5 rounded-card bg-foreground px-3.5 shadow-[0_6px_20px_rgba(13,17,38,0.2)]"
+      className="min-h-13 flex-row items-center gap-2.5 rounded-card bg-foreground px-3.5 shadow-[0_6px_20px_rgba(13,17,38,0.2)]"
       role="alert"
     >
       <Icon color="background" name={icon} size={22} />
